@@ -1,0 +1,23 @@
+/** Product limits. Translations interpolate these by name, for example `{{maxTextLength}}`. */
+export const LIMITS = {
+  maxPriceRupees: 10_000_000,
+  maxQuantityUnits: 10_000,
+  maxMessageLength: 1000,
+  maxTextLength: 120,
+  maxPaymentDays: 180,
+  minBaleKg: 100,
+  maxBaleKg: 250,
+  maxCommissionPct: 10,
+  maxDeliveryDays: 365,
+  maxSavedMatches: 50,
+  maxOpenLots: 200,
+  maxMessagesPerMinute: 30,
+  offerLifetimeHours: 24,
+  maxVideoSeconds: 90,
+  maxVideoMegabytes: 100,
+  codeLength: 6,
+  codeLifetimeMinutes: 5,
+  maxCodeAttempts: 5,
+  codeResendSeconds: 30,
+  maxCodeSendsPerHour: 5,
+} as const;
