@@ -1,0 +1,22 @@
+import type { ErrorCode } from '@ruisetu/domain/errors';
+import type { Language } from '@ruisetu/domain/language';
+import type { Profile } from '@ruisetu/domain/profile';
+import { create } from 'zustand';
+
+export interface SessionState {
+  phase: 'starting' | 'signedOut' | 'loadingProfile' | 'signedIn';
+  userId: string | null;
+  /** Null while signed in means that the user has not registered. */
+  profile: Profile | null;
+  /** Null until the user has chosen one on this device. */
+  language: Language | null;
+  signOutReason: ErrorCode | null;
+}
+
+export const useSessionStore = create<SessionState>(() => ({
+  phase: 'starting',
+  userId: null,
+  profile: null,
+  language: null,
+  signOutReason: null,
+}));
