@@ -1,0 +1,12 @@
+import { registerRootComponent } from 'expo';
+import { createElement } from 'react';
+
+import { App } from './App';
+import { connectFirebase } from './services/connection';
+import type { AppDependencies } from './services/dependencies';
+import { readFirebaseSettings } from './settings';
+
+// The operator adds `mediaStore` and `pushGateway` here. See docs/deploying.md.
+const dependencies: AppDependencies = { firebase: connectFirebase(readFirebaseSettings()) };
+
+registerRootComponent(() => createElement(App, dependencies));

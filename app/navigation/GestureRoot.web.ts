@@ -1,0 +1,2 @@
+// The browser build has no navigation gestures.
+export { Fragment as GestureRoot } from 'react';
