@@ -16,7 +16,7 @@ export const SAMPLE_REJECTION_REASONS = [
 ] as const;
 export type SampleRejectionReason = (typeof SAMPLE_REJECTION_REASONS)[number];
 
-/** A media key is 128 random bits in hexadecimal plus an extension. It is never a URL. */
+/** A media key is 32 random hexadecimal digits plus an extension. It is never a URL. */
 export const VIDEO_KEY_PATTERN = /^[0-9a-f]{32}\.mp4$/;
 export const POSTER_KEY_PATTERN = /^[0-9a-f]{32}\.jpg$/;
 

@@ -39,7 +39,7 @@ export function TextField({
           style={[
             getControlStyle(fieldProps),
             styles.frame,
-            isFocused && styles.focused,
+            isFocused && error === undefined && styles.focused,
             inputProps.readOnly && styles.readOnly,
           ]}
         >

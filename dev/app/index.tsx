@@ -1,0 +1,39 @@
+import { App } from '@ruisetu/app/App';
+import { connectFirebase } from '@ruisetu/app/services/connection';
+import { registerRootComponent } from 'expo';
+import { connectAuthEmulator } from 'firebase/auth';
+import { connectFirestoreEmulator } from 'firebase/firestore';
+import { connectFunctionsEmulator } from 'firebase/functions';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { PROJECT_ID } from '../addresses';
+import { DemoPanel } from './DemoPanel';
+import { HOST, PORTS, STAND_IN_URL } from './serverAddress';
+import { createDocumentMediaStore } from './standIns/documentMediaStore';
+import { createLocalPushGateway } from './standIns/localPushGateway';
+import { createSharedMediaStore } from './standIns/sharedMediaStore';
+
+const firebase = connectFirebase({ projectId: PROJECT_ID, apiKey: 'demo-key' });
+connectAuthEmulator(firebase.auth, `http://${HOST}:${PORTS.auth}`, { disableWarnings: true });
+connectFirestoreEmulator(firebase.firestore, HOST, PORTS.firestore);
+connectFunctionsEmulator(firebase.functions, HOST, PORTS.functions);
+
+const usesDeviceMedia = process.env.EXPO_PUBLIC_MEDIA_STORE === 'device';
+const mediaStore = usesDeviceMedia
+  ? createDocumentMediaStore()
+  : createSharedMediaStore(`${STAND_IN_URL}/media`);
+const pushGateway = createLocalPushGateway(firebase);
+
+function DevApp(): ReactElement {
+  return (
+    <View style={styles.root}>
+      <App firebase={firebase} mediaStore={mediaStore} pushGateway={pushGateway} />
+      <DemoPanel />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ root: { flex: 1 } });
+
+registerRootComponent(DevApp);

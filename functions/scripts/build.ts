@@ -1,0 +1,10 @@
+import { buildSync } from 'esbuild';
+
+import { BUNDLE_OPTIONS } from './bundleOptions';
+
+buildSync({
+  ...BUNDLE_OPTIONS,
+  entryPoints: ['functions/index.ts'],
+  outdir: 'functions/lib',
+  logLevel: 'info',
+});
