@@ -3,7 +3,7 @@ import { defineConfig, globalIgnores } from 'eslint/config';
 import expo from 'eslint-config-expo/flat.js';
 import importSort from 'eslint-plugin-simple-import-sort';
 
-const TEST_FILES = ['test/**', '**/*.test.{ts,tsx}', 'app/testing/**'];
+const TEST_FILES = ['test/**', '**/*.test.{ts,tsx}', '*/testing/**'];
 
 /** Returns zones in which each layer may import only the layers after it. */
 function createLayerZones(directory, layers) {

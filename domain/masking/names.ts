@@ -7,7 +7,7 @@ import { createWordPattern, findSpans, type Span } from './spans';
 
 const MIN_DISTINCTIVE_LENGTH = 3;
 const CONJUNCTIONS = ['and', 'अँड', 'एंड', 'आणि', 'और'];
-const WORD_SEPARATOR = `[^\\p{L}\\p{N}]{0,3}(?:(?:${CONJUNCTIONS.join('|')})\\s)?`;
+const WORD_SEPARATOR = `[^\\p{L}\\p{N}]{0,5}(?:(?:${CONJUNCTIONS.join('|')})\\s)?`;
 
 /** Words that occur both in names and in ordinary trade talk. Model-labelled. */
 const COMMON_WORDS = `

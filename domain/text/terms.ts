@@ -82,6 +82,8 @@ export function listTermRows(
 ): TermRow[] {
   const current = formatTerms(t, terms, lot);
   const previous = previousTerms ? formatTerms(t, previousTerms, lot) : current;
+  // A new bale weight changes the quantity's equivalent in bales, but not the quantity.
+  if (previousTerms?.quantity === terms.quantity) previous.quantity = current.quantity;
   return TERM_KEYS.filter((key) => current[key] !== null || previous[key] !== null).map((key) => ({
     label: t(`terms.labels.${key}`),
     value: current[key] ?? t('terms.none'),

@@ -53,6 +53,11 @@ function sumTrackRun(body: DataView, defaultDuration: number): number {
   return tickCount;
 }
 
+/** Parses the body of a `tfdt` box. */
+function parseStartTime(body: DataView): number {
+  return body.getUint8(0) === 1 ? Number(body.getBigUint64(4)) : body.getUint32(4);
+}
+
 /** Parses the body of a `tfhd` box. */
 function parseDefaultDuration(body: DataView): number | null {
   const flags = body.getUint32(0);
@@ -74,17 +79,22 @@ async function readTrackDefaultDuration(
   return 0;
 }
 
-async function sumFragment(
+/** Returns the time at which the track's samples in `moof` end, given where the previous ones did. */
+async function readFragmentEnd(
   reader: BoxReader,
   moof: Box,
   trackId: number,
   trackDefaultDuration: number,
+  previousEnd: number,
 ): Promise<number> {
-  let tickCount = 0;
+  let tickCount = previousEnd;
   for (const traf of filterBoxes(await reader.listChildren(moof), 'traf')) {
     const children = await reader.listChildren(traf);
     const tfhd = await reader.readBody(findBox(children, 'tfhd'));
     if (tfhd.getUint32(4) !== trackId) continue;
+    for (const tfdt of filterBoxes(children, 'tfdt')) {
+      tickCount = parseStartTime(await reader.readBody(tfdt));
+    }
     const defaultDuration = parseDefaultDuration(tfhd) ?? trackDefaultDuration;
     for (const trun of filterBoxes(children, 'trun')) {
       tickCount += sumTrackRun(await reader.readBody(trun), defaultDuration);
@@ -95,7 +105,7 @@ async function sumFragment(
 
 /**
  * Returns the movie header's duration. For a fragmented file, or a header without a duration,
- * returns the sum of the video track's samples.
+ * returns the end time of the video track's last sample.
  */
 export async function readSeconds(
   reader: BoxReader,
@@ -121,7 +131,7 @@ export async function readSeconds(
       trackId,
     );
     for (const moof of fragments) {
-      tickCount += await sumFragment(reader, moof, trackId, defaultDuration);
+      tickCount = await readFragmentEnd(reader, moof, trackId, defaultDuration, tickCount);
     }
   }
   return tickCount / ticksPerSecond;
