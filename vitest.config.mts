@@ -1,6 +1,15 @@
 import { defineConfig } from 'vitest/config';
 
-import { getAdminEnvironment } from './dev/addresses.ts';
+import { getAdminEnvironment } from './dev/addresses';
+
+// A contended lock in the Firestore emulator can take 30 s to resolve.
+const EMULATOR_OPTIONS = {
+  fileParallelism: false,
+  isolate: false,
+  testTimeout: 180_000,
+  hookTimeout: 120_000,
+  expect: { poll: { timeout: 45_000 } },
+};
 
 export default defineConfig({
   test: {
@@ -14,18 +23,22 @@ export default defineConfig({
       },
       {
         test: {
+          ...EMULATOR_OPTIONS,
           name: 'emulator',
-          include: ['test/{rules,functions}/**/*.test.ts'],
+          include: ['test/{rules,functions}/*.test.ts'],
           globalSetup: 'test/support/startEmulators.ts',
           env: getAdminEnvironment('emulatorTests'),
-          fileParallelism: false,
-          isolate: false,
-          testTimeout: 120_000,
-          hookTimeout: 120_000,
-          expect: { poll: { timeout: 30_000 } },
         },
       },
-      { test: { name: 'build', include: ['test/build/*.test.ts'], testTimeout: 60_000 } },
+      {
+        test: {
+          ...EMULATOR_OPTIONS,
+          name: 'production',
+          include: ['test/production/*.test.ts'],
+          env: getAdminEnvironment('productionTest'),
+        },
+      },
+      { test: { name: 'build', include: ['test/build/*.test.ts'] } },
     ],
   },
 });

@@ -1,4 +1,5 @@
 export const PROJECT_ID = 'demo-ruisetu';
+export const API_KEY = 'demo-key';
 export const LOOPBACK = '127.0.0.1';
 
 /** Each stack owns the ten ports from its app port, so several can run side by side. */

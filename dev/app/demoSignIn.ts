@@ -24,6 +24,6 @@ export async function signInAsDemoAccount(phone: string): Promise<void> {
   await resetSendLimit(phone);
   await call('requestSignInCode', { phone, language: 'en' });
   const sms = (await fetchSmsOutbox()).find(({ to }) => to === phone);
-  const code = /\d+/.exec(sms?.text ?? '')?.[0] ?? '';
+  const code = sms?.params?.[0] ?? '';
   await signInWithToken((await call('verifySignInCode', { phone, code })).token);
 }

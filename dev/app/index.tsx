@@ -7,14 +7,14 @@ import { connectFunctionsEmulator } from 'firebase/functions';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { PROJECT_ID } from '../addresses';
+import { API_KEY, PROJECT_ID } from '../addresses';
 import { DemoPanel } from './DemoPanel';
 import { HOST, PORTS, STAND_IN_URL } from './serverAddress';
 import { createDocumentMediaStore } from './standIns/documentMediaStore';
 import { createLocalPushGateway } from './standIns/localPushGateway';
 import { createSharedMediaStore } from './standIns/sharedMediaStore';
 
-const firebase = connectFirebase({ projectId: PROJECT_ID, apiKey: 'demo-key' });
+const firebase = connectFirebase({ projectId: PROJECT_ID, apiKey: API_KEY });
 connectAuthEmulator(firebase.auth, `http://${HOST}:${PORTS.auth}`, { disableWarnings: true });
 connectFirestoreEmulator(firebase.firestore, HOST, PORTS.firestore);
 connectFunctionsEmulator(firebase.functions, HOST, PORTS.functions);

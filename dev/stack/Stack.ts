@@ -58,14 +58,29 @@ export class Stack {
     await this.startEmulators(options);
   }
 
-  /** Builds the dev entry as for release, and serves it with gzip and long-lived caching. */
-  async startOptimisedApp(): Promise<void> {
+  /** Also builds the dev entry as for release, and serves it with gzip and long-lived caching. */
+  async startWithOptimisedApp(): Promise<void> {
+    await this.startBackend();
     const outputDirectory = await exportDevApp();
     const app = express()
       .use(compression())
       .get('/', express.static(outputDirectory))
       .use(express.static(outputDirectory, { immutable: true, maxAge: '1y' }));
     this.addCleanup(await startHttpServer(app, this.ports.app, this.host));
+  }
+
+  /** Runs `start` and returns a teardown that fails if a function tried to reach another machine. */
+  async startForTests(start: () => Promise<void>): Promise<() => Promise<void>> {
+    try {
+      await start();
+    } catch (error) {
+      await this.stop();
+      throw error;
+    }
+    return async () => {
+      await this.stop();
+      await this.assertNoExternalRequests();
+    };
   }
 
   addCleanup(cleanup: () => unknown): void {
@@ -77,13 +92,14 @@ export class Stack {
     for (const cleanup of this.cleanups.splice(0)) await cleanup();
   }
 
-  /** Throws if an emulated function tried to reach another machine. */
-  async assertNoExternalRequests(): Promise<void> {
+  private async assertNoExternalRequests(): Promise<void> {
     if (
       /External network resource requested|Google API requested/.test(
         await readFile(this.logFile, 'utf8'),
       )
     ) {
+      // Vitest reports an error in a global teardown without failing the run.
+      process.exitCode = 1;
       throw new Error(`A function requested an external network resource. See ${this.logFile}.`);
     }
   }

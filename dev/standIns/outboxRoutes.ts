@@ -4,6 +4,7 @@ export interface OutboxEntry {
   channel: 'sms' | 'whatsapp' | 'mail';
   to: string;
   text: string;
+  params?: string[];
 }
 
 const MAX_LISTED_ENTRIES = 200;

@@ -1,0 +1,6 @@
+import { Stack } from '../../dev/stack/Stack';
+
+export default async function startEmulators() {
+  const stack = new Stack('emulatorTests');
+  return stack.startForTests(() => stack.startBackend());
+}
