@@ -8,7 +8,7 @@ Object.assign(process.env, getAdminEnvironment('browserTests'));
 export default defineConfig({
   testDir: 'test/browser',
   globalSetup: './test/support/startApp.ts',
-  // Tests expect the lot that they have just published at the top of the shared board.
+  // Each test has the database to itself.
   workers: 1,
   retries: 0,
   timeout: 120_000,

@@ -1,16 +1,20 @@
+import type { FirestoreError, SnapshotMetadata } from 'firebase/firestore';
+
+import { restartStream } from './restartStream';
+
 const INITIAL_DELAY_MS = 1000;
 const MAX_DELAY_MS = 30_000;
 
 type Unsubscribe = () => void;
 type Subscribe<Snapshot> = (
   onNext: (snapshot: Snapshot) => void,
-  onError: () => void,
+  onError: (error: FirestoreError) => void,
 ) => Unsubscribe;
 
 const pendingRetries = new Set<() => void>();
 
 /** An error ends a Firestore listener. This subscribes again, with exponential backoff. */
-export function listenWithRetry<Snapshot>(
+export function listenWithRetry<Snapshot extends { metadata: SnapshotMetadata }>(
   subscribe: Subscribe<Snapshot>,
   onNext: (snapshot: Snapshot) => void,
   onError: () => void,
@@ -20,11 +24,13 @@ export function listenWithRetry<Snapshot>(
   let unsubscribe = subscribe(handleSnapshot, handleError);
 
   function handleSnapshot(snapshot: Snapshot): void {
-    delayMs = INITIAL_DELAY_MS;
+    if (!snapshot.metadata.fromCache) delayMs = INITIAL_DELAY_MS;
     onNext(snapshot);
   }
 
-  function handleError(): void {
+  function handleError(error: FirestoreError): void {
+    // A denial may mean a suspension. The profile's listener confirms it once it has caught up.
+    if (error.code === 'permission-denied') void restartStream();
     timer = setTimeout(resubscribe, delayMs);
     delayMs = Math.min(delayMs * 2, MAX_DELAY_MS);
     pendingRetries.add(resubscribe);

@@ -1,16 +1,13 @@
 import NetInfo from '@react-native-community/netinfo';
-import { disableNetwork, enableNetwork } from 'firebase/firestore';
 import { AppState } from 'react-native';
 
 import { useNetworkStore } from '../stores/networkStore';
-import { getDependencies } from './dependencies';
+import { restartStream } from './restartStream';
 import { retryFailedListeners } from './listenWithRetry';
 
-/** Reopens Firestore's stream now. Left alone, the SDK can wait a minute before it reconnects. */
+/** Reconnects now. Left alone, the SDK can wait a minute before it reconnects. */
 export async function reconnectListeners(): Promise<void> {
-  const { firestore } = getDependencies().firebase;
-  await disableNetwork(firestore);
-  await enableNetwork(firestore);
+  await restartStream();
   retryFailedListeners();
 }
 

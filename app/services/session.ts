@@ -10,6 +10,7 @@ import { useSessionStore } from '../stores/sessionStore';
 import { getDependencies } from './dependencies';
 import { restoreLanguage, syncProfileLanguage } from './language';
 import { deleteAllLocalFiles } from './media/localFiles';
+import { restartStream } from './restartStream';
 import { watchDocument } from './watchDocument';
 
 let unsubscribeFromProfile: (() => void) | undefined;
@@ -93,6 +94,8 @@ export async function signInWithToken(token: string): Promise<void> {
 
 export async function refreshProfile(userId: string): Promise<void> {
   try {
+    // Otherwise the read is answered by the profile's listener, even if its stream has gone silent.
+    await restartStream();
     const snapshot = await getDocFromServer(
       doc(getDependencies().firebase.firestore, 'profiles', userId),
     );

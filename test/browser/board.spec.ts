@@ -29,7 +29,7 @@ test.describe('filters over 100 lots of one market, whose exceptions are the old
   ];
   let page;
 
-  test.beforeAll(async () => {
+  test.beforeEach(async () => {
     const batch = database.batch();
     for (let index = 0; index < 100; index += 1) {
       const reference = collections.lots.doc();

@@ -1,6 +1,7 @@
 import { expect, test as baseTest } from '@playwright/test';
 
 import { APP_PORTS, getPorts } from '../../dev/addresses';
+import { clearDatabase } from '../../dev/stack/clearDatabase';
 import { createSignedInState } from '../../dev/stack/storageState';
 
 export const PORTS = getPorts(APP_PORTS.browserTests);
@@ -28,6 +29,7 @@ export const test = baseTest.extend({
       return page;
     });
     await Promise.all(contexts.map((context) => context.close()));
+    await clearDatabase(PORTS);
     expect(errors).toEqual([]);
   },
 });

@@ -40,11 +40,7 @@ async function openReview(openApp, seller) {
   const page = await openApp(await createUser({ isAdmin: true }));
   await tapButton(page, 'Admin console');
   await tapButton(page, /^Samples to verify/);
-  const row = getButton(page, new RegExp(seller.tradingId));
-  await expect(async () => {
-    await page.mouse.wheel(0, 2000);
-    await row.click({ timeout: 500 });
-  }).toPass();
+  await tapButton(page, new RegExp(seller.tradingId));
   return page;
 }
 

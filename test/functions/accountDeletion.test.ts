@@ -17,7 +17,8 @@ import {
   sendMessage,
   submitOffer,
 } from '../support/market';
-import { SENDERS, waitForJobs } from './helpers';
+import { SENDERS } from './helpers';
+import { waitForJobs } from '../../dev/stack/waitForJobs';
 
 test.each(['pending', 'rejected', 'approved'])(
   'a deletion request suspends a user who is %s at once',

@@ -17,7 +17,8 @@ import {
   readSendLog,
   submitOffer,
 } from '../support/market';
-import { PORTS, SENDERS, waitForJobs } from './helpers';
+import { PORTS, SENDERS } from './helpers';
+import { waitForJobs } from '../../dev/stack/waitForJobs';
 
 async function readRecipientIds(targetId) {
   await waitForJobs();

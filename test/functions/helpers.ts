@@ -1,8 +1,7 @@
-import { expect, vi } from 'vitest';
+import { expect } from 'vitest';
 
 import { APP_PORTS, getPorts } from '../../dev/addresses';
 import { createOutboxSenders } from '../../dev/functions/outboxSenders';
-import { collections } from '../../functions/database';
 
 export const PORTS = getPorts(APP_PORTS.emulatorTests);
 export const SENDERS = createOutboxSenders(PORTS.standIns);
@@ -17,8 +16,4 @@ export function getOutcome(promise) {
     () => 'ok',
     (error) => error.code,
   );
-}
-
-export function waitForJobs() {
-  return vi.waitUntil(async () => (await collections.jobs.get()).empty, { timeout: 60_000 });
 }

@@ -17,7 +17,8 @@ import {
   sendMessage,
   submitOffer,
 } from '../support/market';
-import { expectRefusal, PORTS, waitForJobs } from './helpers';
+import { expectRefusal, PORTS } from './helpers';
+import { waitForJobs } from '../../dev/stack/waitForJobs';
 
 let seller;
 let buyer;
