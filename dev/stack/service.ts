@@ -49,8 +49,13 @@ export function startService({
     );
   });
 
+  function interruptChild(): void {
+    if (!child.killed) child.kill('SIGINT');
+  }
+  process.once('exit', interruptChild);
+
   async function stop(): Promise<void> {
-    child.kill('SIGINT');
+    interruptChild();
     await exit;
   }
 
