@@ -92,6 +92,7 @@ export default defineConfig([
       '@typescript-eslint/no-unsafe-return': 'error',
     },
   },
+  { files: ['**/metro.config.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
   {
     files: ['domain/**'],
     rules: { 'no-restricted-imports': ['error', { patterns: [FIREBASE_IMPORTS, REACT_IMPORTS] }] },

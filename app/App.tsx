@@ -14,9 +14,9 @@ import { startNetworkMonitor } from './services/network';
 import { startSession } from './services/session';
 import { loadFonts } from './stores/fontStore';
 
-export function App({ firebase, mediaStore, pushGateway }: AppDependencies): ReactElement {
+export function App({ connect, mediaStore, pushGateway }: AppDependencies): ReactElement {
   useEffect(() => {
-    setDependencies({ firebase, mediaStore, pushGateway });
+    setDependencies({ connect, mediaStore, pushGateway });
     loadFonts().catch(logFailure('Loading fonts'));
     const stopSession = startSession();
     const stopNetworkMonitor = startNetworkMonitor();
@@ -24,7 +24,7 @@ export function App({ firebase, mediaStore, pushGateway }: AppDependencies): Rea
       stopSession();
       stopNetworkMonitor();
     };
-  }, [firebase, mediaStore, pushGateway]);
+  }, [connect, mediaStore, pushGateway]);
 
   return (
     <GestureRoot>

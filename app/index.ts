@@ -6,7 +6,9 @@ import { connectFirebase } from './services/connection';
 import type { AppDependencies } from './services/dependencies';
 import { readFirebaseSettings } from './settings';
 
+const settings = readFirebaseSettings();
+
 // The operator adds `mediaStore` and `pushGateway` here. See docs/deploying.md.
-const dependencies: AppDependencies = { firebase: connectFirebase(readFirebaseSettings()) };
+const dependencies: AppDependencies = { connect: () => connectFirebase(settings) };
 
 registerRootComponent(() => createElement(App, dependencies));

@@ -1,9 +1,14 @@
 import type { TextStyle } from 'react-native';
 
 import { useAreFontsLoaded } from '../stores/fontStore';
-import type { FontWeight, Typeface } from '../theme';
+import { FONT_ASSETS, type FontWeight, mapToStyles, type Typeface } from '../theme';
+
+const FONT_STYLES = mapToStyles(FONT_ASSETS, (_asset, fontFamily) => ({ fontFamily }));
+const SYSTEM_FONT_STYLES = mapToStyles(
+  { Regular: '400', SemiBold: '600' } as const,
+  (fontWeight) => ({ fontWeight }),
+);
 
 export function useFontStyle(typeface: Typeface, weight: FontWeight): TextStyle {
-  if (useAreFontsLoaded()) return { fontFamily: `${typeface}-${weight}` };
-  return { fontWeight: weight === 'SemiBold' ? '600' : '400' };
+  return useAreFontsLoaded() ? FONT_STYLES[`${typeface}-${weight}`] : SYSTEM_FONT_STYLES[weight];
 }

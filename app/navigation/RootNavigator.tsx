@@ -75,7 +75,7 @@ export function RootNavigator(): ReactElement | null {
             <Stack.Screen key={name} name={name} component={DeferredScreen} />
           ))}
         </Stack.Navigator>
-        {group === 'approved' && <PushBanner />}
+        {group === 'approved' && session.isAuthConfirmed && <PushBanner />}
       </NavigationContainer>
     </ProfileContext>
   );

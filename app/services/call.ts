@@ -2,7 +2,7 @@ import type { CallableInput, CallableName, CallableOutput } from '@ruisetu/domai
 import { DomainError, type ErrorValues, isErrorCode } from '@ruisetu/domain/errors';
 import { type FunctionsError, httpsCallable } from 'firebase/functions';
 
-import { getDependencies } from './dependencies';
+import { getFirebase } from './dependencies';
 import { endSession } from './session';
 
 const CALL_TIMEOUT_MS = 40_000;
@@ -19,7 +19,7 @@ export async function call<Name extends CallableName>(
   name: Name,
   input: CallableInput<Name>,
 ): Promise<CallableOutput<Name>> {
-  const { functions, auth } = getDependencies().firebase;
+  const { functions, auth } = getFirebase();
   const callable = httpsCallable<CallableInput<Name>, CallableOutput<Name>>(functions, name, {
     timeout: CALL_TIMEOUT_MS,
   });

@@ -7,9 +7,10 @@ import { resetFilters } from '../stores/filterStore';
 import { reportServerSync } from '../stores/networkStore';
 import { clearSavedData, loadSavedData, saveData } from '../stores/savedDataStore';
 import { useSessionStore } from '../stores/sessionStore';
-import { getDependencies } from './dependencies';
+import { getFirebase } from './dependencies';
 import { restoreLanguage, syncProfileLanguage } from './language';
 import { deleteAllLocalFiles } from './media/localFiles';
+import { prefetchBoard } from './prefetchBoard';
 import { restartStream } from './restartStream';
 import { watchDocument } from './watchDocument';
 
@@ -17,7 +18,12 @@ let unsubscribeFromProfile: (() => void) | undefined;
 
 async function clearAccountState(): Promise<void> {
   unsubscribeFromProfile?.();
-  useSessionStore.setState({ phase: 'signedOut', userId: null, profile: null });
+  useSessionStore.setState({
+    phase: 'signedOut',
+    userId: null,
+    profile: null,
+    isAuthConfirmed: false,
+  });
   reportServerSync(true);
   resetFilters();
   await clearSavedData();
@@ -27,7 +33,7 @@ async function clearAccountState(): Promise<void> {
 /** Signs out and wipes the account's data from the device. The sign-in screen shows `reason`. */
 export async function endSession(reason: ErrorCode | null = null): Promise<void> {
   useSessionStore.setState({ signOutReason: reason });
-  await Promise.all([clearAccountState(), signOut(getDependencies().firebase.auth)]);
+  await Promise.all([clearAccountState(), signOut(getFirebase().auth)]);
 }
 
 function applyProfile(profile: Profile | null): void {
@@ -62,9 +68,11 @@ async function applyAuthUser(userId: string | null): Promise<void> {
 
   if (userId !== previousUserId) {
     useSessionStore.setState({ phase: 'loadingProfile', userId, signOutReason: null });
+    prefetchBoard();
   }
   unsubscribeFromProfile?.();
   unsubscribeFromProfile = watchProfile(userId);
+  useSessionStore.setState({ isAuthConfirmed: true });
 }
 
 /** Opens the saved account at once, because Firebase Auth needs the network to confirm its user. */
@@ -73,11 +81,16 @@ async function restoreSavedSession(): Promise<void> {
   if (profile) useSessionStore.setState({ phase: 'signedIn', userId: profile.id, profile });
 }
 
+function waitForPaint(): Promise<void> {
+  return new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)));
+}
+
 export function startSession(): () => void {
-  const { auth } = getDependencies().firebase;
-  const authSubscription = restoreSavedSession().then(() =>
-    onAuthStateChanged(auth, (user) => void applyAuthUser(user?.uid ?? null)),
-  );
+  const authSubscription = restoreSavedSession()
+    .then(waitForPaint)
+    .then(() =>
+      onAuthStateChanged(getFirebase().auth, (user) => void applyAuthUser(user?.uid ?? null)),
+    );
   return () => {
     unsubscribeFromProfile?.();
     void authSubscription.then((unsubscribe) => unsubscribe());
@@ -86,7 +99,7 @@ export function startSession(): () => void {
 
 export async function signInWithToken(token: string): Promise<void> {
   try {
-    await signInWithCustomToken(getDependencies().firebase.auth, token);
+    await signInWithCustomToken(getFirebase().auth, token);
   } catch (cause) {
     throw new DomainError('unreachable', {}, { cause });
   }
@@ -96,9 +109,7 @@ export async function refreshProfile(userId: string): Promise<void> {
   try {
     // Otherwise the read is answered by the profile's listener, even if its stream has gone silent.
     await restartStream();
-    const snapshot = await getDocFromServer(
-      doc(getDependencies().firebase.firestore, 'profiles', userId),
-    );
+    const snapshot = await getDocFromServer(doc(getFirebase().firestore, 'profiles', userId));
     if (useSessionStore.getState().userId === userId) {
       applyProfile((snapshot.data() as Profile | undefined) ?? null);
     }

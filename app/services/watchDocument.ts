@@ -1,6 +1,6 @@
 import { doc, type DocumentSnapshot, onSnapshot } from 'firebase/firestore';
 
-import { getDependencies } from './dependencies';
+import { getFirebase } from './dependencies';
 import { listenWithRetry } from './listenWithRetry';
 import type { DocumentTypes } from './queries';
 
@@ -16,7 +16,7 @@ export function watchDocument<Collection extends keyof DocumentTypes>(
   id: string,
   observer: DocumentObserver<DocumentTypes[Collection]>,
 ): () => void {
-  const reference = doc(getDependencies().firebase.firestore, collection, id);
+  const reference = doc(getFirebase().firestore, collection, id);
   return listenWithRetry<DocumentSnapshot>(
     (onNext, onError) => onSnapshot(reference, { includeMetadataChanges: true }, onNext, onError),
     (snapshot) => {

@@ -13,7 +13,7 @@ import {
   where,
 } from 'firebase/firestore';
 
-import { getDependencies } from './dependencies';
+import { getFirebase } from './dependencies';
 import { listenWithRetry } from './listenWithRetry';
 import type { QuerySpec } from './queries';
 
@@ -46,6 +46,7 @@ export function buildQuery(firestore: Firestore, spec: QuerySpec<unknown>): Quer
     collection(firestore, spec.path),
     ...filters,
     ...(spec.order ? [orderBy(...spec.order)] : []),
+    ...(spec.pageSize ? [limit(spec.pageSize)] : []),
   );
 }
 
@@ -58,7 +59,7 @@ export function watchQuery<Item extends { id: string }>(
   onResult: (result: QueryResult<Item>) => void,
   onError: () => void,
 ): QuerySubscription {
-  const baseQuery = buildQuery(getDependencies().firebase.firestore, spec);
+  const baseQuery = buildQuery(getFirebase().firestore, { ...spec, pageSize: undefined });
   const pages: Page<Item>[] = [];
   let lastPage = addPage(baseQuery, spec.pageSize);
 

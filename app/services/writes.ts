@@ -11,14 +11,14 @@ import {
 } from 'firebase/firestore';
 import pTimeout from 'p-timeout';
 
-import { getDependencies } from './dependencies';
+import { getFirebase } from './dependencies';
 
 // The only direct writes that the security rules allow. Every other change goes through `call`.
 
 const WRITE_TIMEOUT_MS = 15_000;
 
 function getReference(collection: string, id: string): DocumentReference {
-  return doc(getDependencies().firebase.firestore, collection, id);
+  return doc(getFirebase().firestore, collection, id);
 }
 
 /** Offline, a Firestore write neither resolves nor rejects. */
@@ -45,7 +45,7 @@ export function deleteMatch(matchId: string): Promise<void> {
 }
 
 export function markNotificationsRead(notificationIds: string[]): Promise<void> {
-  const batch = writeBatch(getDependencies().firebase.firestore);
+  const batch = writeBatch(getFirebase().firestore);
   for (const id of notificationIds) batch.update(getReference('notifications', id), { read: true });
   return awaitWrite(batch.commit());
 }

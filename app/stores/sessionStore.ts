@@ -6,6 +6,8 @@ import { create } from 'zustand';
 export interface SessionState {
   phase: 'starting' | 'signedOut' | 'loadingProfile' | 'signedIn';
   userId: string | null;
+  /** False while a session restored from the device awaits Firebase Auth. Listeners wait for it. */
+  isAuthConfirmed: boolean;
   /** Null while signed in means that the user has not registered. */
   profile: Profile | null;
   /** Null until the user has chosen one on this device. */
@@ -16,6 +18,7 @@ export interface SessionState {
 export const useSessionStore = create<SessionState>(() => ({
   phase: 'starting',
   userId: null,
+  isAuthConfirmed: false,
   profile: null,
   language: null,
   signOutReason: null,

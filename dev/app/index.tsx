@@ -1,5 +1,5 @@
 import { App } from '@ruisetu/app/App';
-import { connectFirebase } from '@ruisetu/app/services/connection';
+import { connectFirebase, type FirebaseConnection } from '@ruisetu/app/services/connection';
 import { registerRootComponent } from 'expo';
 import { connectAuthEmulator } from 'firebase/auth';
 import { connectFirestoreEmulator } from 'firebase/firestore';
@@ -14,21 +14,24 @@ import { createDocumentMediaStore } from './standIns/documentMediaStore';
 import { createLocalPushGateway } from './standIns/localPushGateway';
 import { createSharedMediaStore } from './standIns/sharedMediaStore';
 
-const firebase = connectFirebase({ projectId: PROJECT_ID, apiKey: API_KEY });
-connectAuthEmulator(firebase.auth, `http://${HOST}:${PORTS.auth}`, { disableWarnings: true });
-connectFirestoreEmulator(firebase.firestore, HOST, PORTS.firestore);
-connectFunctionsEmulator(firebase.functions, HOST, PORTS.functions);
+function connectEmulators(): FirebaseConnection {
+  const firebase = connectFirebase({ projectId: PROJECT_ID, apiKey: API_KEY });
+  connectAuthEmulator(firebase.auth, `http://${HOST}:${PORTS.auth}`, { disableWarnings: true });
+  connectFirestoreEmulator(firebase.firestore, HOST, PORTS.firestore);
+  connectFunctionsEmulator(firebase.functions, HOST, PORTS.functions);
+  return firebase;
+}
 
 const usesDeviceMedia = process.env.EXPO_PUBLIC_MEDIA_STORE === 'device';
 const mediaStore = usesDeviceMedia
   ? createDocumentMediaStore()
   : createSharedMediaStore(`${STAND_IN_URL}/media`);
-const pushGateway = createLocalPushGateway(firebase);
+const pushGateway = createLocalPushGateway();
 
 function DevApp(): ReactElement {
   return (
     <View style={styles.root}>
-      <App firebase={firebase} mediaStore={mediaStore} pushGateway={pushGateway} />
+      <App connect={connectEmulators} mediaStore={mediaStore} pushGateway={pushGateway} />
       <DemoPanel />
     </View>
   );

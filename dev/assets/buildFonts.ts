@@ -30,11 +30,18 @@ function listCharacters(firstCodePoint: number, lastCodePoint: number): string {
 const LATIN = `${listCharacters(0x20, 0x7e)}\u00a0₹×·≈–—‘’“”…•°`;
 const DEVANAGARI = `${listCharacters(0x900, 0x97f)}\u200c\u200d\u25cc`;
 const CHARACTERS_BY_TYPEFACE = { Inter: LATIN, Poppins: LATIN + DEVANAGARI };
+/** Kerning, marks and Devanagari shaping. Stylistic alternates would double the size of Inter. */
+const FEATURES =
+  'kern mark mkmk ccmp locl nukt akhn rphf rkrf blwf half vatu cjct pres abvs blws psts haln abvm blwm dist';
+const SUBSET_OPTIONS = { targetFormat: 'sfnt', keepFeatures: FEATURES.split(' ') } as const;
 const WEIGHTS = { Regular: 400, SemiBold: 600 };
 
 async function writeSubset(source: string, fileName: string, characters: string): Promise<void> {
   const font = await readFile(require.resolve(source));
-  await writeFile(join(OUTPUT_DIRECTORY, fileName), await subsetFont(font, characters));
+  await writeFile(
+    join(OUTPUT_DIRECTORY, fileName),
+    await subsetFont(font, characters, SUBSET_OPTIONS),
+  );
 }
 
 async function buildFonts(): Promise<void> {

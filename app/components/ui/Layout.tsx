@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
-import { colors, radii, shadows, spacing, type SpacingName } from '../../theme';
+import { colors, mapToStyles, radii, shadows, spacing, type SpacingName } from '../../theme';
 
 interface ColumnProps extends ViewProps {
   gap?: SpacingName;
@@ -17,7 +17,7 @@ interface RowProps extends ColumnProps {
 }
 
 export function Column({ gap = 'none', fill, style, ...props }: ColumnProps): ReactElement {
-  return <View {...props} style={[{ gap: spacing[gap] }, fill && styles.fill, style]} />;
+  return <View {...props} style={[GAP_STYLES[gap], fill && styles.fill, style]} />;
 }
 
 export function Row({
@@ -28,12 +28,7 @@ export function Row({
   style,
   ...props
 }: RowProps): ReactElement {
-  const rowStyle = [
-    styles.row,
-    { alignItems: align },
-    spread && styles.spread,
-    wrap && styles.wrap,
-  ];
+  const rowStyle = [styles.row, styles[align], spread && styles.spread, wrap && styles.wrap];
   return <Column {...props} gap={gap} style={[rowStyle, style]} />;
 }
 
@@ -45,7 +40,14 @@ export function Divider(): ReactElement {
   return <View style={styles.divider} />;
 }
 
+const GAP_STYLES = mapToStyles(spacing, (gap) => ({ gap }));
+
 const styles = StyleSheet.create({
+  center: { alignItems: 'center' },
+  'flex-start': { alignItems: 'flex-start' },
+  'flex-end': { alignItems: 'flex-end' },
+  baseline: { alignItems: 'baseline' },
+  stretch: { alignItems: 'stretch' },
   fill: { flex: 1 },
   row: { flexDirection: 'row' },
   spread: { justifyContent: 'space-between' },

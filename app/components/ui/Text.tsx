@@ -1,8 +1,8 @@
-import { Children, type ReactElement, type ReactNode } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import { useFontStyle } from '../../hooks/useFontStyle';
-import { type ColorName, colors, type TextVariant, textVariants } from '../../theme';
+import { type ColorName, colors, mapToStyles, type TextVariant, textVariants } from '../../theme';
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -13,9 +13,8 @@ export interface TextProps extends NativeTextProps {
 }
 
 function containsDevanagari(children: ReactNode): boolean {
-  return Children.toArray(children).some(
-    (child) => typeof child === 'string' && /[\u0900-\u097f]/.test(child),
-  );
+  if (Array.isArray(children)) return children.some(containsDevanagari);
+  return typeof children === 'string' && /[\u0900-\u097f]/.test(children);
 }
 
 export function Text({
@@ -26,10 +25,32 @@ export function Text({
   style,
   ...props
 }: TextProps): ReactElement {
-  const { typeface, weight, fontSize, lineHeight } = textVariants[variant];
+  const { typeface, weight } = textVariants[variant];
   // Inter has no Devanagari.
   const needsPoppins = isUserText || containsDevanagari(props.children);
   const fontStyle = useFontStyle(needsPoppins ? 'Poppins' : typeface, weight);
-  const textStyle = { fontSize, lineHeight, color: colors[color], textAlign: align, flexShrink: 1 };
-  return <NativeText {...props} style={[fontStyle, textStyle, style]} />;
+  return (
+    <NativeText
+      {...props}
+      style={[
+        fontStyle,
+        VARIANT_STYLES[variant],
+        COLOR_STYLES[color],
+        align && styles[align],
+        style,
+      ]}
+    />
+  );
 }
+
+const VARIANT_STYLES = mapToStyles(textVariants, ({ fontSize, lineHeight }) => ({
+  fontSize,
+  lineHeight,
+  flexShrink: 1,
+}));
+const COLOR_STYLES = mapToStyles(colors, (color) => ({ color }));
+
+const styles = StyleSheet.create({
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
+});

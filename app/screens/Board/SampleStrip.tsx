@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Lot } from '@ruisetu/domain/lot';
 import { formatLotHeading, formatVariety } from '@ruisetu/domain/text/lots';
-import type { ReactElement } from 'react';
+import { type ReactElement, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
@@ -10,6 +10,7 @@ import { Text, Touchable } from '../../components/ui';
 import { colors, radii, spacing } from '../../theme';
 
 const MAX_TILE_COUNT = 8;
+const TILE_HEIGHT = 88;
 
 /** The first verified samples among the board's own lots. It runs no query. */
 export function SampleStrip({ lots }: { lots: Lot[] }): ReactElement | null {
@@ -18,6 +19,8 @@ export function SampleStrip({ lots }: { lots: Lot[] }): ReactElement | null {
   const verifiedLots = lots
     .filter((lot) => lot.sampleStatus === 'verified')
     .slice(0, MAX_TILE_COUNT);
+  // The strip keeps its height, and its tiles render after the cards have been drawn.
+  const areTilesShown = useDeferredValue(true, false);
   if (verifiedLots.length === 0) return null;
 
   return (
@@ -26,31 +29,37 @@ export function SampleStrip({ lots }: { lots: Lot[] }): ReactElement | null {
       showsHorizontalScrollIndicator={false}
       contentContainerStyle={styles.content}
     >
-      {verifiedLots.map((lot) => (
-        <Touchable
-          key={lot.id}
-          aria-label={t('board.watchSample', { lot: formatLotHeading(t, lot) })}
-          onPress={() => navigate('LotDetail', { lotId: lot.id, autoPlay: true })}
-          style={styles.tile}
-        >
-          <Poster sample={lot} width="100%" height={88} />
-          <Text
-            variant="caption"
-            color="onDark"
-            align="center"
-            numberOfLines={1}
-            style={styles.label}
+      {areTilesShown &&
+        verifiedLots.map((lot) => (
+          <Touchable
+            key={lot.id}
+            aria-label={t('board.watchSample', { lot: formatLotHeading(t, lot) })}
+            onPress={() => navigate('LotDetail', { lotId: lot.id, autoPlay: true })}
+            style={styles.tile}
           >
-            {formatVariety(t, lot.variety)}
-          </Text>
-        </Touchable>
-      ))}
+            <Poster sample={lot} width="100%" height={TILE_HEIGHT} />
+            <Text
+              variant="caption"
+              color="onDark"
+              align="center"
+              numberOfLines={1}
+              style={styles.label}
+            >
+              {formatVariety(t, lot.variety)}
+            </Text>
+          </Touchable>
+        ))}
     </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.sm, paddingHorizontal: spacing.md, paddingTop: spacing.gutter },
+  content: {
+    height: TILE_HEIGHT + spacing.gutter,
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    paddingTop: spacing.gutter,
+  },
   tile: { width: 80, overflow: 'hidden', borderRadius: radii.control },
   label: {
     position: 'absolute',

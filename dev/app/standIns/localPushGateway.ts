@@ -1,11 +1,11 @@
-import type { FirebaseConnection } from '@ruisetu/app/services/connection';
+import { getFirebase } from '@ruisetu/app/services/dependencies';
 import type { PushGateway } from '@ruisetu/app/services/PushGateway';
 import { queryNotifications } from '@ruisetu/app/services/queries';
 import { watchQuery, type QuerySubscription } from '@ruisetu/app/services/watchQuery';
 import type { Notification } from '@ruisetu/domain/notification';
 
 /** Delivers each notification document that is created after registration. */
-export function createLocalPushGateway({ auth }: FirebaseConnection): PushGateway {
+export function createLocalPushGateway(): PushGateway {
   const listeners = new Set<(notification: Notification) => void>();
   let subscription: QuerySubscription | undefined;
 
@@ -25,7 +25,7 @@ export function createLocalPushGateway({ auth }: FirebaseConnection): PushGatewa
 
   return {
     async register() {
-      await auth.authStateReady();
+      const { auth } = getFirebase();
       subscription?.unsubscribe();
       if (auth.currentUser) subscription = watchNewNotifications(auth.currentUser.uid);
     },

@@ -1,0 +1,1 @@
+module.exports = require('@ruisetu/app/createMetroConfig')(__dirname);
