@@ -11,6 +11,7 @@ import { getMediaUrl } from '../../services/media/getMediaUrl';
 import type { SampleChange } from '../../services/media/localSample';
 import { pickVideo, recoverPickedVideo } from '../../services/media/pickVideo';
 import { prepareSample } from '../../services/media/prepareSample';
+import type { SourceFile } from '../../services/media/SourceFile';
 import { FilmingGuide } from './FilmingGuide';
 
 interface SampleStepProps {
@@ -43,10 +44,10 @@ export function SampleStep({
   const preview = getPreview(lot, change);
   const isBusy = disabled || pickTask.isPending;
 
-  function chooseVideo(getVideoUri: () => Promise<string | null>): Promise<void> {
+  function chooseVideo(getVideo: () => Promise<SourceFile | null>): Promise<void> {
     return pickTask.run(async () => {
-      const uri = await getVideoUri();
-      if (uri !== null) onChange({ kind: 'replace', sample: await prepareSample(uri) });
+      const video = await getVideo();
+      if (video) onChange({ kind: 'replace', sample: await prepareSample(video) });
     });
   }
 

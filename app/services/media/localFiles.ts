@@ -4,6 +4,7 @@ import { randomUUID } from 'expo-crypto';
 import { Directory, File, type FileHandle, FileMode, Paths } from 'expo-file-system';
 
 import type { MediaFile } from './MediaStore';
+import type { SourceFile } from './SourceFile';
 
 /** In the document directory, because the system may clear the cache while a draft is waiting. */
 function getSampleDirectory(): Directory {
@@ -24,7 +25,7 @@ function accessFile<Result>(
 }
 
 /** Reads through a handle, because `File.slice` loads the whole file. */
-export async function openByteSource(uri: string): Promise<ByteSource> {
+export async function openByteSource({ uri }: SourceFile): Promise<ByteSource> {
   const file = new File(uri);
   return {
     size: file.size,
@@ -38,7 +39,7 @@ export async function openByteSource(uri: string): Promise<ByteSource> {
 
 /** Copies the file at `uri` and applies `patches` to the copy. The original is never written. */
 export async function createLocalCopy(
-  uri: string,
+  { uri }: SourceFile,
   contentType: MediaFile['contentType'],
   patches: Patch[],
 ): Promise<MediaFile> {

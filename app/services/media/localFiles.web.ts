@@ -2,16 +2,17 @@ import type { ByteSource } from '@ruisetu/domain/video/boxReader';
 import type { Patch } from '@ruisetu/domain/video/tagPatches';
 
 import type { MediaFile } from './MediaStore';
+import type { SourceFile } from './SourceFile';
 
 /** The object URLs of this page. They do not survive a reload. */
 const objectUrls = new Set<string>();
 
-async function resolveBlob(uri: string): Promise<Blob> {
-  return (await fetch(uri)).blob();
+async function resolveBlob({ uri, file }: SourceFile): Promise<Blob> {
+  return file ?? (await fetch(uri)).blob();
 }
 
-export async function openByteSource(uri: string): Promise<ByteSource> {
-  const blob = await resolveBlob(uri);
+export async function openByteSource(source: SourceFile): Promise<ByteSource> {
+  const blob = await resolveBlob(source);
   return {
     size: blob.size,
     read: async (offset, length) =>
@@ -21,11 +22,11 @@ export async function openByteSource(uri: string): Promise<ByteSource> {
 
 /** Joins `patches` with slices of the original, which a Blob references without reading them. */
 export async function createLocalCopy(
-  uri: string,
+  source: SourceFile,
   contentType: MediaFile['contentType'],
   patches: Patch[],
 ): Promise<MediaFile> {
-  const original = await resolveBlob(uri);
+  const original = await resolveBlob(source);
   const parts: BlobPart[] = [];
   let copiedUpTo = 0;
   for (const { offset, bytes } of patches) {

@@ -2,6 +2,8 @@ import { DomainError } from '@ruisetu/domain/errors';
 import { LIMITS } from '@ruisetu/domain/limits';
 import * as ImagePicker from 'expo-image-picker';
 
+import type { SourceFile } from './SourceFile';
+
 export type VideoOrigin = 'camera' | 'gallery';
 
 const PICKER_OPTIONS: ImagePicker.ImagePickerOptions = {
@@ -12,8 +14,8 @@ const PICKER_OPTIONS: ImagePicker.ImagePickerOptions = {
   videoExportPreset: ImagePicker.VideoExportPreset.H264_1280x720,
 };
 
-/** Returns the URI of the chosen video, or null if the user cancels. */
-export async function pickVideo(origin: VideoOrigin): Promise<string | null> {
+/** Returns the chosen video, or null if the user cancels. */
+export async function pickVideo(origin: VideoOrigin): Promise<SourceFile | null> {
   const isCamera = origin === 'camera';
   const permission = isCamera
     ? await ImagePicker.requestCameraPermissionsAsync()
@@ -24,14 +26,14 @@ export async function pickVideo(origin: VideoOrigin): Promise<string | null> {
     ? ImagePicker.launchCameraAsync
     : ImagePicker.launchImageLibraryAsync;
   try {
-    return (await launchPicker(PICKER_OPTIONS)).assets?.[0]?.uri ?? null;
+    return (await launchPicker(PICKER_OPTIONS)).assets?.[0] ?? null;
   } catch (cause) {
     throw new DomainError('videoInvalid', {}, { cause });
   }
 }
 
-/** Returns the URI of a video whose picker was still open when Android killed the app. */
-export async function recoverPickedVideo(): Promise<string | null> {
+/** Returns a video whose picker was still open when Android killed the app. */
+export async function recoverPickedVideo(): Promise<SourceFile | null> {
   const result = await ImagePicker.getPendingResultAsync();
-  return result && 'assets' in result ? (result.assets?.[0]?.uri ?? null) : null;
+  return result && 'assets' in result ? (result.assets?.[0] ?? null) : null;
 }

@@ -7,6 +7,7 @@ import { captureFrame } from './captureFrame';
 import { createLocalCopy, openByteSource } from './localFiles';
 import type { LocalSample } from './localSample';
 import type { MediaFile } from './MediaStore';
+import type { SourceFile } from './SourceFile';
 
 const POSTER_TIMEOUT_MS = 10_000;
 
@@ -14,11 +15,8 @@ const POSTER_TIMEOUT_MS = 10_000;
 async function createPoster(video: MediaFile, videoSeconds: number): Promise<MediaFile | null> {
   try {
     const frame = captureFrame(video.uri, Math.min(1, videoSeconds / 2));
-    return await createLocalCopy(
-      await pTimeout(frame, { milliseconds: POSTER_TIMEOUT_MS }),
-      'image/jpeg',
-      [],
-    );
+    const uri = await pTimeout(frame, { milliseconds: POSTER_TIMEOUT_MS });
+    return await createLocalCopy({ uri }, 'image/jpeg', []);
   } catch (error) {
     logFailure('Creating the poster')(error);
     return null;
@@ -26,11 +24,11 @@ async function createPoster(video: MediaFile, videoSeconds: number): Promise<Med
 }
 
 /** Checks a picked video against the limits, and copies it without its position and device tags. */
-export async function prepareSample(uri: string): Promise<LocalSample> {
-  const source = await openByteSource(uri);
+export async function prepareSample(picked: SourceFile): Promise<LocalSample> {
+  const source = await openByteSource(picked);
   assertVideoSize(source.size);
   const inspection = await inspectVideo(source);
   const seconds = validateVideoSeconds(inspection.seconds);
-  const video = await createLocalCopy(uri, 'video/mp4', inspection.patches);
+  const video = await createLocalCopy(picked, 'video/mp4', inspection.patches);
   return { video, seconds, poster: await createPoster(video, inspection.seconds) };
 }
