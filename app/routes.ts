@@ -1,5 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { Lot } from '@ruisetu/domain/lot';
 import type { MatchCriteria, SavedMatch } from '@ruisetu/domain/matching';
 
 export type TabParams = {
@@ -19,8 +20,8 @@ export type StackParams = {
   LotDetail: { lotId: string; autoPlay?: boolean };
   /** Without params it opens a new lot. `isSampleOnly` skips the lot and quality steps. */
   LotForm: { lotId: string; isSampleOnly?: boolean } | undefined;
-  /** With `negotiationId` it composes a counter-offer. */
-  OfferComposer: { lotId: string; negotiationId?: string };
+  /** `seenLot` may be a saved copy. With `negotiationId` it composes a counter-offer. */
+  OfferComposer: { seenLot: Lot; negotiationId?: string };
   Thread: { negotiationId: string };
   MarketUpdate: { updateId: string };
   SavedMatches: undefined;

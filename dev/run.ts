@@ -4,9 +4,9 @@ import { parseArgs } from 'node:util';
 import { MINUTE_MS } from '@ruisetu/domain/time';
 
 import { getAdminEnvironment, LOOPBACK } from './addresses';
-import { printOutboxEntry, printProblemLine, printReadyMessage } from './terminal';
 import { startDevServer } from './stack/expo';
 import { Stack } from './stack/Stack';
+import { printOutboxEntry, printProblemLine, printReadyMessage } from './terminal';
 
 // `npm run dev`: the emulators, the stand-ins, a demo market and Expo, until Ctrl-C.
 

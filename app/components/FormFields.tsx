@@ -6,6 +6,7 @@ import {
   type FieldPath,
   type FieldValues,
   useController,
+  useFormState,
 } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -18,6 +19,7 @@ import {
   type ChoiceChipsProps,
   DateField,
   type DateFieldProps,
+  Text,
   TextField,
   type TextFieldProps,
 } from './ui';
@@ -105,4 +107,18 @@ export function FormCheckbox<Values extends FieldValues, Output>(
 ): ReactElement {
   const { value, onChange } = useField(props);
   return <Checkbox {...props} value={value} onChange={onChange} />;
+}
+
+/** Stands beside a submit button, because the field with the error may be scrolled out of view. */
+export function FormErrorHint<Values extends FieldValues, Output>({
+  control,
+}: Pick<Binding<Values, Output>, 'control'>): ReactElement | null {
+  const { t } = useTranslation();
+  const { errors, isSubmitted } = useFormState({ control });
+  if (!isSubmitted || Object.keys(errors).length === 0) return null;
+  return (
+    <Text variant="caption" color="danger" align="center">
+      {t('common.checkFields')}
+    </Text>
+  );
 }

@@ -41,7 +41,7 @@ export const LotCard = memo(function LotCard({
         <Row gap="gutter" align="flex-start">
           <Poster sample={lot} width={72} height={72} />
           <Column fill style={styles.summary}>
-            <Row spread>
+            <Row spread wrap gap="xs">
               <Text variant="heading" numberOfLines={2}>
                 {formatVariety(t, lot.variety)}
               </Text>

@@ -28,7 +28,7 @@ export function OfferButton({ lot, label }: { lot: Lot; label: string }): ReactE
       fill
       label={label}
       disabled={!isOnline || lot.status !== 'open'}
-      onPress={() => navigate('OfferComposer', { lotId: lot.id })}
+      onPress={() => navigate('OfferComposer', { seenLot: lot })}
     />
   );
 }

@@ -36,7 +36,7 @@ function createTabOptions(
 ): BottomTabNavigationOptions {
   const badge = count < MAX_BADGE_COUNT ? String(count) : `${MAX_BADGE_COUNT - 1}+`;
   return {
-    tabBarAccessibilityLabel: count > 0 ? `${label} (${badge})` : label,
+    tabBarAccessibilityLabel: count > 0 ? `${badge} ${label}` : label,
     tabBarBadge: count > 0 ? badge : undefined,
     tabBarIcon: ({ focused }) => (
       <Icon

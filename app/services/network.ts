@@ -2,8 +2,8 @@ import NetInfo from '@react-native-community/netinfo';
 import { AppState } from 'react-native';
 
 import { useNetworkStore } from '../stores/networkStore';
-import { restartStream } from './restartStream';
 import { retryFailedListeners } from './listenWithRetry';
+import { restartStream } from './restartStream';
 
 /** Reconnects now. Left alone, the SDK can wait a minute before it reconnects. */
 export async function reconnectListeners(): Promise<void> {

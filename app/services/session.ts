@@ -23,6 +23,7 @@ async function clearAccountState(): Promise<void> {
     userId: null,
     profile: null,
     isAuthConfirmed: false,
+    signInPhone: '',
   });
   reportServerSync(true);
   resetFilters();

@@ -12,6 +12,8 @@ export interface SessionState {
   profile: Profile | null;
   /** Null until the user has chosen one on this device. */
   language: Language | null;
+  /** The number to which a code was last sent. It is never saved. */
+  signInPhone: string;
   signOutReason: ErrorCode | null;
 }
 
@@ -21,5 +23,6 @@ export const useSessionStore = create<SessionState>(() => ({
   isAuthConfirmed: false,
   profile: null,
   language: null,
+  signInPhone: '',
   signOutReason: null,
 }));

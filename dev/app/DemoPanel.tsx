@@ -4,7 +4,7 @@ import { logFailure } from '@ruisetu/app/services/logFailure';
 import { useSessionStore } from '@ruisetu/app/stores/sessionStore';
 import { colors, spacing } from '@ruisetu/app/theme';
 import { en } from '@ruisetu/domain/locales/en';
-import { useEffect, useState, type ReactElement } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { initialWindowMetrics } from 'react-native-safe-area-context';
 

@@ -11,8 +11,8 @@ import {
   APP_PORTS,
   getPorts,
   LOOPBACK,
-  PROJECT_ID,
   type Ports,
+  PROJECT_ID,
   type StackName,
 } from '../addresses';
 import { createMediaRoutes } from '../standIns/mediaRoutes';

@@ -1,4 +1,4 @@
-import { LOOPBACK, PROJECT_ID, type Ports } from '../addresses';
+import { LOOPBACK, type Ports, PROJECT_ID } from '../addresses';
 import { waitForJobs } from './waitForJobs';
 
 /** Also ends the listeners of closed pages, which the emulator would otherwise keep serving. */

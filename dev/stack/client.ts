@@ -1,6 +1,6 @@
 import { FUNCTIONS_REGION } from '@ruisetu/domain/region';
 
-import { API_KEY, LOOPBACK, PROJECT_ID, type Ports } from '../addresses';
+import { API_KEY, LOOPBACK, type Ports, PROJECT_ID } from '../addresses';
 import type { OutboxEntry } from '../standIns/outboxRoutes';
 
 // Talks to a running stack over HTTP, as a device would.

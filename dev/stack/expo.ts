@@ -2,7 +2,7 @@ import { execFile } from 'node:child_process';
 import { join, resolve } from 'node:path';
 import { promisify } from 'node:util';
 
-import { startService, type Service } from './service';
+import { type Service, startService } from './service';
 
 const DEV_APP_DIRECTORY = resolve('dev/app');
 const EXPO_CLI = require.resolve('expo/bin/cli');

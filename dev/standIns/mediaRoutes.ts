@@ -3,7 +3,7 @@ import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
 import { MAX_VIDEO_BYTES } from '@ruisetu/domain/sample';
-import { raw, Router, static as serveStatic, type ErrorRequestHandler } from 'express';
+import { type ErrorRequestHandler, raw, Router, static as serveStatic } from 'express';
 
 import { formatMediaKey } from './mediaKey';
 

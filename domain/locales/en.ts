@@ -23,6 +23,7 @@ export const en = {
     discard: 'Discard',
     discardTitle: 'Discard what you entered?',
     discardMessage: 'It has not been saved or sent.',
+    checkFields: 'Check the fields marked in red.',
     keepEditing: 'Keep editing',
   },
   tabs: {
@@ -191,6 +192,8 @@ export const en = {
       quality: 'Quality',
       sample: 'Sample',
     },
+    checkPrice: 'Check the price',
+    keepPrice: 'It is right',
     quantityUnit: 'Count in',
     publish: 'Publish',
     publishWithoutVideo: 'Publish without video',

@@ -26,6 +26,7 @@ export const hi: Translations = {
     discard: 'छोड़ दें',
     discardTitle: 'भरी हुई जानकारी छोड़ दें?',
     discardMessage: 'यह सहेजी या भेजी नहीं गई है।',
+    checkFields: 'लाल रंग में दिखाई गई जानकारी जांचें।',
     keepEditing: 'भरना जारी रखें',
   },
   tabs: {
@@ -192,6 +193,8 @@ export const hi: Translations = {
       quality: 'क्वालिटी',
       sample: 'सैंपल',
     },
+    checkPrice: 'भाव जांचें',
+    keepPrice: 'सही है',
     quantityUnit: 'गिनती की इकाई',
     publish: 'प्रकाशित करें',
     publishWithoutVideo: 'बिना वीडियो प्रकाशित करें',

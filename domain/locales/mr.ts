@@ -26,6 +26,7 @@ export const mr: Translations = {
     discard: 'टाकून द्या',
     discardTitle: 'भरलेली माहिती टाकून द्यायची?',
     discardMessage: 'ती जतन केलेली किंवा पाठवलेली नाही.',
+    checkFields: 'लाल रंगात दाखवलेली माहिती तपासा.',
     keepEditing: 'भरणे चालू ठेवा',
   },
   tabs: {
@@ -192,6 +193,8 @@ export const mr: Translations = {
       quality: 'प्रत',
       sample: 'नमुना',
     },
+    checkPrice: 'दर तपासा',
+    keepPrice: 'बरोबर आहे',
     quantityUnit: 'मोजण्याचे एकक',
     publish: 'प्रसिद्ध करा',
     publishWithoutVideo: 'व्हिडिओशिवाय प्रसिद्ध करा',

@@ -127,7 +127,7 @@ test('check 6: a counter reaches the buyer with an alert, and disables Counter f
   await sendOffer(sellerPage, { 'Price per ton': '75,200' });
 
   await expect(getButton(sellerPage, 'Counter')).toBeDisabled();
-  await openTab(buyerPage, 'Alerts (1)');
+  await openTab(buyerPage, '1 Alerts');
   await expect(getByTestId(buyerPage, 'alert-row')).toContainText('Counter-offer');
   await tapButton(buyerPage, /^Counter-offer/);
   await expect(getByTestId(buyerPage, 'standing-offer')).toContainText('₹75,200');

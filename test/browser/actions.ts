@@ -62,9 +62,9 @@ export async function fillNewLot(page, moisture = '8') {
   await fillFields(page, { Moisture: moisture, Trash: '3' });
 }
 
-export async function chooseVideo(page, file) {
+export async function chooseVideo(page, file, buttonName = 'Choose video') {
   const fileChooser = page.waitForEvent('filechooser');
-  await tapButton(page, /^Choose (video|another)$/);
+  await tapButton(page, buttonName);
   await (await fileChooser).setFiles(file);
 }
 
@@ -103,6 +103,6 @@ export const readVideoProperty = (page, name) =>
   page.locator('video').evaluate((video, key) => video[key], name);
 
 export async function playSample(page) {
-  await tapButton(page, 'Play the sample');
+  await tapButton(page, /^Play the sample/);
   await expect.poll(() => readVideoProperty(page, 'currentTime')).toBeGreaterThan(0.2);
 }

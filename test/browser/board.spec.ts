@@ -6,6 +6,7 @@ import { createNegotiation, createOpenLot, createUser, generateWord } from '../s
 import {
   chooseOption,
   fillFields,
+  fillNewLot,
   getByTestId,
   getField,
   getLotCard,
@@ -92,6 +93,17 @@ test('a lot shows its converted figures and quality bands', async ({ openApp }) 
   await openLot(page, lot);
   for (const text of ['≈ ₹7,450 /quintal', '≈ 56.2 candy · 200 quintals', 'Premium range'])
     await expect(getText(page, text)).toBeVisible();
+});
+
+test('a price that looks like the wrong unit is queried, and can be kept', async ({ openApp }) => {
+  const page = await openApp(await createUser());
+  await fillNewLot(page);
+  await tapButton(page, 'Previous');
+  await chooseOption(page, 'ton');
+  await tapButton(page, 'Next');
+  await expect(page.getByRole('dialog')).toContainText('Is ₹7,450 /ton right?');
+  await tapButton(page, 'It is right');
+  await expect(getField(page, 'Moisture')).toHaveValue('8');
 });
 
 test('after an offer the seller changes only the price', async ({ openApp }) => {

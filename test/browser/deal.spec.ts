@@ -182,7 +182,7 @@ test('a seller sees live offers on a lot, best price first, and no Make offer', 
 test('a thread is counted as the user’s turn, and is unread until opened', async ({ openApp }) => {
   const { seller } = await createNegotiation();
   const page = await openApp(seller);
-  await openTab(page, 'My trades (1)');
+  await openTab(page, '1 My trades');
   await openTab(page, 'Offers received');
   const unreadMark = page.getByTestId('negotiation-card').getByLabel('Unread');
   await unreadMark.click();

@@ -240,6 +240,6 @@ test('the player says when the video cannot load', async ({ openApp }) => {
   const page = await openApp(await createUser());
   await page.route('**/*.mp4', (route) => route.abort());
   await openLot(page, lot);
-  await tapButton(page, 'Play the sample');
+  await tapButton(page, /^Play the sample/);
   await expect(getText(page, 'The video could not be played.')).toBeVisible();
 });

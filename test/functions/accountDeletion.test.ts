@@ -3,6 +3,7 @@ import { getAuth } from 'firebase-admin/auth';
 import { beforeAll, describe, expect, test } from 'vitest';
 
 import { runMutation } from '../../dev/demo/builders';
+import { waitForJobs } from '../../dev/stack/waitForJobs';
 import { wipeDeletedAccounts } from '../../functions/accounts/wipeDeletedAccounts';
 import { collections, database } from '../../functions/database';
 import { executeAction, executePublicAction } from '../../functions/executeAction';
@@ -18,7 +19,6 @@ import {
   submitOffer,
 } from '../support/market';
 import { SENDERS } from './helpers';
-import { waitForJobs } from '../../dev/stack/waitForJobs';
 
 test.each(['pending', 'rejected', 'approved'])(
   'a deletion request suspends a user who is %s at once',

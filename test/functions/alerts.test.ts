@@ -3,6 +3,7 @@ import { beforeEach, describe, expect, test } from 'vitest';
 
 import { runMutation } from '../../dev/demo/builders';
 import { fetchOutbox } from '../../dev/stack/client';
+import { waitForJobs } from '../../dev/stack/waitForJobs';
 import { fanOutPage } from '../../functions/alerts/fanOutPage';
 import { PAGE_SIZE } from '../../functions/alerts/recipientPages';
 import { runJob } from '../../functions/alerts/runJob';
@@ -18,7 +19,6 @@ import {
   submitOffer,
 } from '../support/market';
 import { PORTS, SENDERS } from './helpers';
-import { waitForJobs } from '../../dev/stack/waitForJobs';
 
 async function readRecipientIds(targetId) {
   await waitForJobs();

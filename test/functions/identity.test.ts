@@ -2,6 +2,7 @@ import { beforeEach, describe, expect, test } from 'vitest';
 
 import { runMutation } from '../../dev/demo/builders';
 import { fetchOutbox } from '../../dev/stack/client';
+import { waitForJobs } from '../../dev/stack/waitForJobs';
 import { collections } from '../../functions/database';
 import { executeAction } from '../../functions/executeAction';
 import {
@@ -18,7 +19,6 @@ import {
   submitOffer,
 } from '../support/market';
 import { expectRefusal, PORTS } from './helpers';
-import { waitForJobs } from '../../dev/stack/waitForJobs';
 
 let seller;
 let buyer;

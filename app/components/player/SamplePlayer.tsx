@@ -31,7 +31,11 @@ export function SamplePlayer({
       {attemptCount > 0 ? (
         <ActivePlayer key={attemptCount} uri={videoUri} seconds={seconds} onRetry={startAttempt} />
       ) : (
-        <Touchable aria-label={t('player.play')} onPress={startAttempt} style={styles.poster}>
+        <Touchable
+          aria-label={`${t('player.play')}, ${formatPlaybackTime(seconds)}`}
+          onPress={startAttempt}
+          style={styles.poster}
+        >
           {posterUri !== null && (
             <Image source={{ uri: posterUri }} style={StyleSheet.absoluteFill} />
           )}

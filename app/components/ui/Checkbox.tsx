@@ -42,5 +42,11 @@ export function Checkbox({ label, hint, disabled, value, onChange }: CheckboxPro
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: TOUCH_TARGET, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  row: {
+    minHeight: TOUCH_TARGET,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingVertical: spacing.xs,
+  },
 });

@@ -47,6 +47,8 @@ const VARIANT_STYLES = mapToStyles(textVariants, ({ fontSize, lineHeight }) => (
   fontSize,
   lineHeight,
   flexShrink: 1,
+  minWidth: 0,
+  maxWidth: '100%' as const,
 }));
 const COLOR_STYLES = mapToStyles(colors, (color) => ({ color }));
 

@@ -12,7 +12,13 @@ import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { DiscardGuard } from '../../components/DiscardGuard';
-import { FormCheckbox, FormChoice, FormPicker, FormText } from '../../components/FormFields';
+import {
+  FormCheckbox,
+  FormChoice,
+  FormErrorHint,
+  FormPicker,
+  FormText,
+} from '../../components/FormFields';
 import { Banner, Button, ErrorBanner } from '../../components/ui';
 import { useMutation } from '../../hooks/useMutation';
 import { useTask } from '../../hooks/useTask';
@@ -29,6 +35,7 @@ export function FirmForm({ stored, onSaved }: FirmFormProps): ReactElement {
   const task = useTask();
   const saveFirm = useMutation('saveFirm');
   const language = useSessionStore((state) => state.language ?? 'en');
+  const signInPhone = useSessionStore((state) => state.signInPhone);
   const { control, handleSubmit, formState } = useForm<FirmInput>({
     resolver: zodResolver(firmSchema),
     defaultValues: {
@@ -38,7 +45,7 @@ export function FirmForm({ stored, onSaved }: FirmFormProps): ReactElement {
       state: stored?.state ?? '',
       district: stored?.district ?? '',
       contactPerson: stored?.contactPerson ?? '',
-      whatsapp: formatNationalMobile(stored?.whatsapp ?? ''),
+      whatsapp: formatNationalMobile(stored?.whatsapp ?? signInPhone),
       whatsappOptIn: stored?.whatsappOptIn ?? false,
     },
   });
@@ -107,6 +114,7 @@ export function FirmForm({ stored, onSaved }: FirmFormProps): ReactElement {
       {!isApproved && (
         <Banner tone="neutral" icon="lock-closed-outline" message={t('firm.privacyNotice')} />
       )}
+      <FormErrorHint control={control} />
       <ErrorBanner error={task.error} />
       <Button
         label={t(isApproved ? 'common.save' : 'firm.submit')}

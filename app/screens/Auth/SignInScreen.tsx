@@ -11,14 +11,12 @@ import { PhoneForm } from './PhoneForm';
 
 export function SignInScreen(): ReactElement {
   const { t } = useTranslation();
-  const { language, signOutReason } = useSessionStore();
-  const [phone, setPhone] = useState('');
+  const { language, signOutReason, signInPhone: phone } = useSessionStore();
   const [codeSentAt, setCodeSentAt] = useState<number | null>(null);
 
   async function requestCode(requestedPhone: string): Promise<void> {
     await call('requestSignInCode', { phone: requestedPhone, language: language ?? 'en' });
-    useSessionStore.setState({ signOutReason: null });
-    setPhone(requestedPhone);
+    useSessionStore.setState({ signOutReason: null, signInPhone: requestedPhone });
     setCodeSentAt(Date.now());
   }
 

@@ -1,13 +1,16 @@
+import { parsePriceField } from '@ruisetu/domain/forms/fieldText';
 import type { Lot } from '@ruisetu/domain/lot';
-import { QUALITY_KEYS } from '@ruisetu/domain/quality';
 import type { LotInput } from '@ruisetu/domain/schemas/lot';
+import { describePrice } from '@ruisetu/domain/text/prices';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { FormErrorHint } from '../../components/FormFields';
 import {
   Banner,
   Button,
+  Dialog,
   ErrorBanner,
   PendingState,
   Row,
@@ -57,11 +60,26 @@ export function LotWizard({
   const publishLot = useMutation('publishLot');
   const saveTask = useTask();
   const pickTask = useTask();
+  const [priceWarning, setPriceWarning] = useState<string>();
   const [wasMasked, setWasMasked] = useState(false);
 
   const step = STEPS[stepIndex];
   const isDraft = lot === null || lot.status === 'draft';
   const hasMediaStore = getDependencies().mediaStore !== undefined;
+
+  function completeLotStep(): void {
+    // Forgets a failed submit, or the next step would show a range error on each first digit.
+    form.reset(undefined, { keepValues: true, keepDirty: true, keepDefaultValues: true });
+    const { product, askingPrice, priceUnit } = form.getValues();
+    const { warning } = describePrice(t, product, parsePriceField(askingPrice), priceUnit);
+    setPriceWarning(warning);
+    if (warning === undefined) setStepIndex(stepIndex + 1);
+  }
+
+  async function confirmPrice(): Promise<void> {
+    setPriceWarning(undefined);
+    setStepIndex(stepIndex + 1);
+  }
 
   /** A draft is saved before the sample step, which shows the lot's code. */
   async function completeQualityStep(details: LotInput): Promise<void> {
@@ -77,20 +95,21 @@ export function LotWizard({
     onFinished();
   }
 
-  async function completeStep(details: LotInput): Promise<void> {
-    if (step === 'lot') setStepIndex(stepIndex + 1);
-    else
-      await saveTask.run(() =>
-        step === 'quality' ? completeQualityStep(details) : completeSampleStep(details),
-      );
+  async function submitStep(): Promise<void> {
+    if (step === 'lot' && (await form.trigger(LOT_STEP_FIELDS))) {
+      return completeLotStep();
+    }
+    const completeStep = step === 'sample' ? completeSampleStep : completeQualityStep;
+    await form.handleSubmit(
+      (details) => saveTask.run(() => completeStep(details)),
+      showInvalidStep,
+    )();
   }
 
-  /** Opens the first step with an error. The quality step is not faulted before it has been seen. */
+  /** Opens the first step with an error. */
   function showInvalidStep(errors: object): void {
-    if (step === 'lot') form.clearErrors([...QUALITY_KEYS]);
-    setStepIndex(
-      STEPS.indexOf(LOT_STEP_FIELDS.some((field) => field in errors) ? 'lot' : 'quality'),
-    );
+    const invalidStep = LOT_STEP_FIELDS.some((field) => field in errors) ? 'lot' : 'quality';
+    setStepIndex(STEPS.indexOf(invalidStep));
   }
 
   function replaceSampleChange(change: SampleChange): void {
@@ -133,6 +152,7 @@ export function LotWizard({
         )}
       </ScreenBody>
       <ScreenFooter>
+        <FormErrorHint control={form.control} />
         <ErrorBanner error={saveTask.error}>
           {lot?.status === 'draft' && <Text>{t('lotForm.keptAsDraft')}</Text>}
         </ErrorBanner>
@@ -152,13 +172,22 @@ export function LotWizard({
               label={getActionLabel()}
               isPending={saveTask.isPending}
               disabled={pickTask.isPending || (step === 'sample' && !lot)}
-              onPress={form.handleSubmit(completeStep, showInvalidStep)}
+              onPress={submitStep}
             />
           </Row>
         ) : (
           <UploadProgress percent={upload.percent} onCancel={upload.cancel} />
         )}
       </ScreenFooter>
+      {priceWarning !== undefined && (
+        <Dialog
+          title={t('lotForm.checkPrice')}
+          message={priceWarning}
+          closeLabel={t('lot.changePrice')}
+          onClose={() => setPriceWarning(undefined)}
+          action={{ label: t('lotForm.keepPrice'), run: confirmPrice }}
+        />
+      )}
     </FormProvider>
   );
 }

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import type { Lot } from '@ruisetu/domain/lot';
 import type { Move } from '@ruisetu/domain/moves';
 import {
   canSendMessage,
@@ -16,6 +17,7 @@ import { DocumentFallback } from '../../components/DocumentFallback';
 import { OfferButton } from '../../components/OfferButton';
 import { NegotiationChip } from '../../components/StatusChips';
 import { Banner, Header, Row, Screen, ScreenFooter } from '../../components/ui';
+import { useIsKeyboardOpen } from '../../hooks/useIsKeyboardOpen';
 import { useLiveDocument } from '../../hooks/useLiveDocument';
 import { type LiveQuery, useLiveQuery } from '../../hooks/useLiveQuery';
 import { useLot } from '../../hooks/useLot';
@@ -46,11 +48,12 @@ function Thread({
   const lot = useLot(negotiation.lotId).data;
   const list = useRef<FlatList<TimelineEntry>>(null);
   const [pendingMove, setPendingMove] = useState<PendingMove | null>(null);
+  // On a small phone the keyboard would leave no room for the timeline.
+  const isTyping = useIsKeyboardOpen();
   useMarkThreadRead(negotiation, side);
 
-  function startMove(move: Move): void {
-    if (move === 'counter')
-      navigate('OfferComposer', { lotId: negotiation.lotId, negotiationId: negotiation.id });
+  function startMove(move: Move, seenLot: Lot): void {
+    if (move === 'counter') navigate('OfferComposer', { seenLot, negotiationId: negotiation.id });
     else setPendingMove({ move, negotiation });
   }
 
@@ -67,16 +70,16 @@ function Thread({
         </Header>
       }
     >
-      <PinnedLot negotiation={negotiation} lot={lot} />
+      {!isTyping && <PinnedLot negotiation={negotiation} lot={lot} />}
       <Timeline ref={list} query={timeline} negotiation={negotiation} side={side} now={now} />
       <ScreenFooter>
-        {lot && getEffectiveStatus(negotiation, now) === 'active' && (
+        {lot && !isTyping && getEffectiveStatus(negotiation, now) === 'active' && (
           <MoveButtons
             negotiation={negotiation}
             lot={lot}
             side={side}
             now={now}
-            onMove={startMove}
+            onMove={(move) => startMove(move, lot)}
           />
         )}
         {canSendMessage(negotiation, now) ? (

@@ -16,7 +16,7 @@ export function OfferComposerScreen({
 }: ScreenProps<'OfferComposer'>): ReactElement {
   const { t } = useTranslation();
   const profile = useProfile();
-  const lotDocument = useLiveDocument('lots', params.lotId);
+  const lotDocument = useLiveDocument('lots', params.seenLot.id);
   const negotiationDocument = useLiveDocument('negotiations', params.negotiationId ?? null);
   const lot = lotDocument.data;
   const negotiation = negotiationDocument.data;
@@ -39,6 +39,7 @@ export function OfferComposerScreen({
     <Screen header={<Header title={title} subtitle={`${formatLotTitle(t, lot)} · ${tradingId}`} />}>
       <OfferForm
         lot={lot}
+        initialLot={params.seenLot}
         negotiation={negotiation}
         onSent={(negotiationId) => navigation.popTo('Thread', { negotiationId })}
       />

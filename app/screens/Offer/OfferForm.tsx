@@ -25,18 +25,20 @@ import { ValueFooter } from './ValueFooter';
 
 interface OfferFormProps {
   lot: Lot;
+  /** The lot as the previous screen showed it. */
+  initialLot: Lot;
   /** Null for a first offer. */
   negotiation: Negotiation | null;
   onSent: (negotiationId: string) => void;
 }
 
-export function OfferForm({ lot, negotiation, onSent }: OfferFormProps): ReactElement {
+export function OfferForm({ lot, initialLot, negotiation, onSent }: OfferFormProps): ReactElement {
   const now = useNow();
   const profile = useProfile();
   const submitOffer = useMutation('submitOffer');
   const respondOffer = useMutation('respondOffer');
   // The offer names what the user has seen, never what a listener has delivered since.
-  const [seenLot, setSeenLot] = useState(lot);
+  const [seenLot, setSeenLot] = useState(initialLot);
   const [seenNegotiation] = useState(negotiation);
   const [reviewedOffer, setReviewedOffer] = useState<OfferInput | null>(null);
 

@@ -7,6 +7,7 @@ import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { FormErrorHint } from '../../components/FormFields';
 import { Banner, Button, Column, Row, ScreenFooter, Text } from '../../components/ui';
 import { useFormValues } from '../../hooks/useFormValues';
 import { useIsOnline } from '../../stores/networkStore';
@@ -20,12 +21,14 @@ export function ValueFooter({
 }): ReactElement {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const values = useFormValues(useFormContext<OfferFormValues>().control);
+  const { control } = useFormContext<OfferFormValues>();
+  const values = useFormValues(control);
   const price = parsePriceField(values.price);
   const quantity = parseOfferQuantity(values, lot);
   const isOpen = lot.status === 'open';
   return (
     <ScreenFooter>
+      <FormErrorHint control={control} />
       {!isOpen && <Banner tone="danger" message={t('errors.lotNotOpen')} />}
       <Row wrap>
         <Column style={styles.value}>

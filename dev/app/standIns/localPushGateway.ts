@@ -1,7 +1,7 @@
 import { getFirebase } from '@ruisetu/app/services/dependencies';
 import type { PushGateway } from '@ruisetu/app/services/PushGateway';
 import { queryNotifications } from '@ruisetu/app/services/queries';
-import { watchQuery, type QuerySubscription } from '@ruisetu/app/services/watchQuery';
+import { type QuerySubscription, watchQuery } from '@ruisetu/app/services/watchQuery';
 import type { Notification } from '@ruisetu/domain/notification';
 
 /** Delivers each notification document that is created after registration. */
