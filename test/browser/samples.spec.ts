@@ -29,7 +29,12 @@ import {
 import { expect, PORTS, test } from './fixtures';
 
 const UPLOAD_URL = '**/media';
-const buildFile = (buffer) => ({ name: 'sample.mp4', mimeType: 'video/mp4', buffer });
+/** A browser may not know the type of a `.MOV` file, so the content alone must decide. */
+const buildFile = (buffer) => ({
+  name: 'sample.MOV',
+  mimeType: 'application/octet-stream',
+  buffer,
+});
 
 async function createLotWithClip() {
   const seller = await createUser();

@@ -27,7 +27,7 @@ export function SamplePlayer({
   const startAttempt = (): void => setAttemptCount(attemptCount + 1);
 
   return (
-    <View style={styles.frame}>
+    <View style={[styles.frame, attemptCount > 0 && styles.playingFrame]}>
       {attemptCount > 0 ? (
         <ActivePlayer key={attemptCount} uri={videoUri} seconds={seconds} onRetry={startAttempt} />
       ) : (
@@ -51,6 +51,8 @@ export function SamplePlayer({
 
 const styles = StyleSheet.create({
   frame: { width: '100%', aspectRatio: 16 / 9, backgroundColor: colors.player },
+  // Taller than the poster, because most sellers film upright.
+  playingFrame: { aspectRatio: 1 },
   poster: { flex: 1, alignItems: 'center', justifyContent: 'center' },
   duration: {
     position: 'absolute',
