@@ -44,7 +44,7 @@ const DOMAIN_INDEX = {
 };
 
 export default defineConfig([
-  globalIgnores(['**/dist', '**/lib', '**/.expo', '.stacks', 'test-results']),
+  globalIgnores(['**/dist', '**/lib', '**/.expo', 'tmp', 'test-results']),
   expo,
   {
     plugins: { 'import-sort': importSort },

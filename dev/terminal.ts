@@ -9,7 +9,7 @@ export function printOutboxEntry({ channel, to, text }: OutboxEntry): void {
   console.log(`[${channel} to ${to}] ${text}`);
 }
 
-/** Prints a service's errors. Its full output is in `.stacks/dev`. */
+/** Prints a service's errors. Its full output is in `tmp/dev`. */
 export function printProblemLine(line: string): void {
   if (/error|failed|unable to resolve/i.test(line)) console.error(line);
 }

@@ -33,7 +33,7 @@ interface BackendOptions {
   onEmulatorLine?: (line: string) => void;
 }
 
-/** The emulators and stand-ins of one port range. Its files live in `.stacks/<name>`. */
+/** The emulators and stand-ins of one port range. Its files live in `tmp/<name>`. */
 export class Stack {
   readonly ports: Ports;
   readonly directory: string;
@@ -43,7 +43,8 @@ export class Stack {
 
   constructor(name: StackName, host: string = LOOPBACK) {
     this.ports = getPorts(APP_PORTS[name]);
-    this.directory = resolve('.stacks', name);
+    // Not a dot directory: the Functions emulator would ignore rebuilds inside one.
+    this.directory = resolve('tmp', name);
     this.logFile = join(this.directory, 'emulators.log');
     this.host = host;
   }
