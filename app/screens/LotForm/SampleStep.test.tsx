@@ -78,6 +78,12 @@ describe.each([
     expect(onChange).not.toHaveBeenCalled();
   });
 
+  test('explains a permission that is refused as the picker opens', async () => {
+    launchPicker.mockRejectedValue({ code: 'ERR_USER_REJECTED_PERMISSIONS' });
+    await pressButton(buttonName);
+    expect(screen.getByText(explanation)).toBeOnTheScreen();
+  });
+
   test('explains a refused permission and links to Settings', async () => {
     requestPermission.mockResolvedValue({ granted: false });
     await pressButton(buttonName);

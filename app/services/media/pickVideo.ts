@@ -28,7 +28,9 @@ export async function pickVideo(origin: VideoOrigin): Promise<SourceFile | null>
   try {
     return (await launchPicker(PICKER_OPTIONS)).assets?.[0] ?? null;
   } catch (cause) {
-    throw new DomainError('videoInvalid', {}, { cause });
+    // Android 9 and older also ask for storage access when the camera opens.
+    const wasDenied = (cause as { code?: string }).code === 'ERR_USER_REJECTED_PERMISSIONS';
+    throw new DomainError(wasDenied ? `${origin}PermissionDenied` : 'unexpected', {}, { cause });
   }
 }
 
