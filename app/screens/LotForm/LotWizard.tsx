@@ -57,6 +57,7 @@ export function LotWizard({
   );
   const upload = useSampleUpload(setSampleChange);
   const saveLot = useMutation('saveLot');
+  const setLotSample = useMutation('setLotSample');
   const publishLot = useMutation('publishLot');
   const saveTask = useTask();
   const pickTask = useTask();
@@ -89,8 +90,10 @@ export function LotWizard({
 
   async function completeSampleStep(details: LotInput): Promise<void> {
     if (!lot) return;
+    // The upload goes first, so that its failure leaves a published lot unchanged.
+    const media = await upload.resolveMedia(lot, sampleChange);
     if (!isDraft && !isSampleOnly) await saveLot({ lotId, lot: details });
-    await upload.applyChange(lot, sampleChange);
+    if (lot.videoKey !== (media?.videoKey ?? null)) await setLotSample({ lotId, media });
     if (isDraft) await publishLot({ lotId });
     onFinished();
   }

@@ -1,16 +1,15 @@
 import { DomainError } from '@ruisetu/domain/errors';
 import type { Lot } from '@ruisetu/domain/lot';
-import type { SampleMedia } from '@ruisetu/domain/sample';
+import { getSampleMedia, type SampleMedia } from '@ruisetu/domain/sample';
 import { useEffect, useRef, useState } from 'react';
 
-import { useMutation } from '../../hooks/useMutation';
 import { getDependencies } from '../../services/dependencies';
 import type { LocalSample, SampleChange } from '../../services/media/localSample';
 import { uploadSample } from '../../services/media/uploadSample';
 
 interface SampleUpload {
-  /** Uploads the video if needed, then attaches it to `lot` or removes the lot's video. */
-  applyChange: (lot: Lot, change: SampleChange) => Promise<void>;
+  /** Returns the media that `lot` has after `change`, uploading it if it is new. */
+  resolveMedia: (lot: Lot, change: SampleChange) => Promise<SampleMedia | null>;
   /** Null unless an upload is running. */
   percent: number | null;
   cancel: () => void;
@@ -18,7 +17,6 @@ interface SampleUpload {
 
 /** `onUploaded` receives the change with its media keys, to keep for a retry. */
 export function useSampleUpload(onUploaded: (change: SampleChange) => void): SampleUpload {
-  const setLotSample = useMutation('setLotSample');
   const [percent, setPercent] = useState<number | null>(null);
   const abortController = useRef<AbortController>(null);
 
@@ -46,11 +44,10 @@ export function useSampleUpload(onUploaded: (change: SampleChange) => void): Sam
     }
   }
 
-  async function applyChange(lot: Lot, change: SampleChange): Promise<void> {
-    if (change.kind === 'keep') return;
-    const media = change.kind === 'replace' ? await uploadOnce(change.sample) : null;
-    if (lot.videoKey !== (media?.videoKey ?? null)) await setLotSample({ lotId: lot.id, media });
+  async function resolveMedia(lot: Lot, change: SampleChange): Promise<SampleMedia | null> {
+    if (change.kind === 'replace') return uploadOnce(change.sample);
+    return change.kind === 'keep' ? getSampleMedia(lot) : null;
   }
 
-  return { applyChange, percent, cancel: () => abortController.current?.abort() };
+  return { resolveMedia, percent, cancel: () => abortController.current?.abort() };
 }
