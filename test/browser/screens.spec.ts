@@ -152,6 +152,7 @@ test('the screens of a seller fit and are accessible', async ({ openApp }) => {
   });
   await checkScreen(page, 'lot-step', '₹30,000');
   await tapKey(page, 'common.next');
+  await tapKey(page, 'lotForm.keepPrice');
   await fillFields(page, {
     [t('quality.names.moisturePct')]: '8',
     [t('quality.names.trashPct')]: '3',
