@@ -1,9 +1,8 @@
 import { defineConfig } from 'vitest/config';
 
-import { getAdminEnvironment } from './dev/addresses';
-
 // A contended lock in the Firestore emulator can take 30 s to resolve.
 const EMULATOR_OPTIONS = {
+  setupFiles: 'test/support/setAdminEnvironment.ts',
   fileParallelism: false,
   isolate: false,
   testTimeout: 180_000,
@@ -27,7 +26,7 @@ export default defineConfig({
           name: 'emulator',
           include: ['test/{rules,functions}/*.test.ts'],
           globalSetup: 'test/support/startEmulators.ts',
-          env: getAdminEnvironment('emulatorTests'),
+          env: { STACK_NAME: 'emulatorTests' },
         },
       },
       {
@@ -35,7 +34,7 @@ export default defineConfig({
           ...EMULATOR_OPTIONS,
           name: 'production',
           include: ['test/production/*.test.ts'],
-          env: getAdminEnvironment('productionTest'),
+          env: { STACK_NAME: 'productionTest' },
         },
       },
       { test: { name: 'build', include: ['test/build/*.test.ts'] } },

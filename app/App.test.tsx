@@ -11,7 +11,7 @@ test('the phone opens the saved board and alerts before Firebase answers', async
   await AsyncStorage.multiSet(Object.entries(version1));
   render(<App connect={() => ({})} />);
 
-  expect(await screen.findByText('₹74,500', {}, { timeout: 30_000 })).toBeOnTheScreen();
+  expect(await screen.findByText('₹74,500')).toBeOnTheScreen();
   await userEvent.press(screen.getByLabelText('Alerts'));
   expect(await screen.findByText('Account approved')).toBeOnTheScreen();
 });

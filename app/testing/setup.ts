@@ -1,5 +1,7 @@
 import 'react-native-gesture-handler/jestSetup';
 
+import { configure } from '@testing-library/react-native';
+
 import { Directory, Paths } from './fakeFileSystem';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
@@ -19,5 +21,8 @@ jest.mock('@react-native-community/datetimepicker', () => ({
 }));
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
 jest.mock('expo-file-system', () => jest.requireActual('./fakeFileSystem'));
+
+// A first render transforms modules, which can take longer than the default second.
+configure({ asyncUtilTimeout: 30_000 });
 
 afterAll(() => new Directory(Paths.document).delete());

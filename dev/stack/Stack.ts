@@ -72,6 +72,8 @@ export class Stack {
 
   /** Runs `start` and returns a teardown that fails if a function tried to reach another machine. */
   async startForTests(start: () => Promise<void>): Promise<() => Promise<void>> {
+    // The JVM's optimising compiler costs a short-lived emulator more time than it saves.
+    process.env.JAVA_TOOL_OPTIONS = '-XX:TieredStopAtLevel=1 -XX:+UseSerialGC';
     try {
       await start();
     } catch (error) {
@@ -138,8 +140,6 @@ export class Stack {
       env: {
         METADATA_SERVER_DETECTION: 'none',
         NO_UPDATE_NOTIFIER: '1',
-        // The optimising compiler and parallel collector cost a short-lived emulator more than they save.
-        JAVA_TOOL_OPTIONS: '-XX:TieredStopAtLevel=1 -XX:+UseSerialGC',
         FUNCTIONS_DISCOVERY_TIMEOUT: '60',
         // The emulator starts a 100 MB worker for each concurrent invocation.
         FUNCTIONS_EMULATOR_PARALLEL: '4',

@@ -6,7 +6,7 @@ import { findFirmName, findPersonName } from './names';
 import { findPhoneNumbers } from './phoneNumbers';
 import { mergeSpans } from './spans';
 
-export const MASK = '[hidden]';
+const MASK = '[hidden]';
 
 export type Sender = Partial<Contact>;
 

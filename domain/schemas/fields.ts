@@ -25,10 +25,7 @@ function hasVisibleText(text: string): boolean {
   return normalizeCharacters(text).trim() !== '';
 }
 
-export const optionalTextSchema = z
-  .string('required')
-  .trim()
-  .max(LIMITS.maxTextLength, 'textTooLong');
+const optionalTextSchema = z.string('required').trim().max(LIMITS.maxTextLength, 'textTooLong');
 export const textSchema = optionalTextSchema.refine(hasVisibleText, 'required');
 export const noteSchema = z.string().trim().max(LIMITS.maxMessageLength, 'messageTooLong');
 export const messageSchema = noteSchema.refine(hasVisibleText, 'required');

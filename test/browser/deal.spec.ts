@@ -1,6 +1,7 @@
 import { DAY_MS } from '@ruisetu/domain/time';
 
 import { runMutation } from '../../dev/demo/builders';
+import { wipeDeletedAccounts } from '../../functions/accounts/wipeDeletedAccounts';
 import {
   counterOffer,
   createNegotiation,
@@ -211,4 +212,13 @@ test('a deal note is shared as text', async ({ openApp }) => {
   await expect
     .poll(() => page.evaluate(() => navigator.clipboard.readText()))
     .toContain(`Deal ${dealCode}\nPrice: ₹74,500 /ton`);
+});
+
+test('the Contact card says when the other party has been wiped', async ({ openApp }) => {
+  const { seller, buyer, target } = await createNegotiation();
+  await runMutation(seller.id, 'acceptOffer', target);
+  await runMutation(seller.id, 'requestAccountDeletion', {});
+  await wipeDeletedAccounts(Date.now() + 30 * DAY_MS);
+  const page = await openThread(await openApp(buyer), 'Deals');
+  await expect(getByTestId(page, 'contact-card')).toContainText('Only the trading ID is kept');
 });
