@@ -18,7 +18,7 @@ import {
 import { createMediaRoutes } from '../standIns/mediaRoutes';
 import { createOutboxRoutes, type OutboxEntry } from '../standIns/outboxRoutes';
 import { writeEmulatorProject } from './emulatorProject';
-import { exportDevApp } from './expo';
+import { exportApp } from './expo';
 import { startHttpServer } from './httpServer';
 import { assertPrerequisites } from './preflight';
 import { startService } from './service';
@@ -62,7 +62,7 @@ export class Stack {
   /** Also builds the dev entry as for release, and serves it with gzip and long-lived caching. */
   async startWithOptimisedApp(): Promise<void> {
     await this.startBackend();
-    const outputDirectory = await exportDevApp();
+    const outputDirectory = await exportApp('dev/app', 'web', 'dist');
     const app = express()
       .use(compression())
       .get('/', express.static(outputDirectory))

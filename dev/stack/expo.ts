@@ -1,10 +1,9 @@
 import { execFile } from 'node:child_process';
-import { join, resolve } from 'node:path';
+import { resolve } from 'node:path';
 import { promisify } from 'node:util';
 
 import { type Service, startService } from './service';
 
-const DEV_APP_DIRECTORY = resolve('dev/app');
 const EXPO_CLI = require.resolve('expo/bin/cli');
 const EXPO_ENVIRONMENT = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1' };
 
@@ -33,7 +32,7 @@ export function startDevServer({
       String(port),
       isLan ? '--lan' : '--localhost',
     ],
-    cwd: DEV_APP_DIRECTORY,
+    cwd: 'dev/app',
     env: { ...EXPO_ENVIRONMENT, EXPO_PUBLIC_MEDIA_STORE: usesDeviceMedia ? 'device' : 'shared' },
     logFile,
     readyPattern: /Waiting on http/,
@@ -41,11 +40,16 @@ export function startDevServer({
   });
 }
 
-/** Exports the dev entry for the web and returns the output directory. */
-export async function exportDevApp(): Promise<string> {
-  await promisify(execFile)(process.execPath, [EXPO_CLI, 'export', '--platform', 'web'], {
-    cwd: DEV_APP_DIRECTORY,
+/** Exports the Expo project in `projectDirectory`, as for release, to `outputDirectory` inside it. */
+export async function exportApp(
+  projectDirectory: string,
+  platform: 'web' | 'android',
+  outputDirectory: string,
+): Promise<string> {
+  const args = [EXPO_CLI, 'export', '--platform', platform, '--output-dir', outputDirectory];
+  await promisify(execFile)(process.execPath, args, {
+    cwd: projectDirectory,
     env: { ...process.env, ...EXPO_ENVIRONMENT, NODE_ENV: 'production' },
   });
-  return join(DEV_APP_DIRECTORY, 'dist');
+  return resolve(projectDirectory, outputDirectory);
 }

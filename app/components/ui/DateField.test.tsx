@@ -16,16 +16,22 @@ async function openPicker() {
   return (Platform.OS === 'android' ? DateTimePickerAndroid.open : DateTimePicker).mock.lastCall[0];
 }
 
-test('the picker opens on the value, with the minimum date', async () => {
-  const { value, minimumDate } = await openPicker();
-  expect([value.toDateString(), minimumDate.toDateString()]).toEqual([
-    'Tue Jan 12 2027',
-    'Fri Jan 08 2027',
-  ]);
-});
+describe.each(['android', 'ios'])('on %s', (platform) => {
+  beforeEach(() => {
+    jest.replaceProperty(Platform, 'OS', platform);
+  });
 
-test.each([0, 23])('a day picked at hour %d local time is that calendar date', async (hour) => {
-  const { onValueChange } = await openPicker();
-  act(() => onValueChange({}, new Date(2027, 0, 31, hour)));
-  expect(onChange).toHaveBeenCalledWith('2027-01-31');
+  test('the picker opens on the value, with the minimum date', async () => {
+    const { value, minimumDate } = await openPicker();
+    expect([value.toDateString(), minimumDate.toDateString()]).toEqual([
+      'Tue Jan 12 2027',
+      'Fri Jan 08 2027',
+    ]);
+  });
+
+  test.each([0, 23])('a day picked at hour %d local time is that calendar date', async (hour) => {
+    const { onValueChange } = await openPicker();
+    act(() => onValueChange({}, new Date(2027, 0, 31, hour)));
+    expect(onChange).toHaveBeenCalledWith('2027-01-31');
+  });
 });
