@@ -15,7 +15,7 @@ interface QualityFiguresProps {
 export function QualityFigures({ values, keys, children }: QualityFiguresProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <Row spread wrap gap={children ? 'xs' : 'gutter'}>
+    <Row spread wrap gap={children ? 'sm' : 'gutter'}>
       {keys.map((key) => (
         <Column key={key}>
           <Text variant="caption" color="textSecondary">
