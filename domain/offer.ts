@@ -55,6 +55,13 @@ export function getOppositeSide(side: Side): Side {
   return side === 'buyer' ? 'seller' : 'buyer';
 }
 
+/** The commissions that a first offer starts from: only a selling broker's, set on the lot. */
+export function getInitialCommissions(lot: {
+  sellerCommission: Commission | null;
+}): OfferTerms['commissions'] {
+  return { buyer: null, seller: lot.sellerCommission };
+}
+
 /** The checks on terms that depend on the lot and the date. The form and the server both run them. */
 export function findTermIssues(
   terms: Pick<OfferTerms, 'quantity' | 'packaging' | 'deliveryFrom' | 'deliveryTo'>,

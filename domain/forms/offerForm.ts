@@ -5,6 +5,7 @@ import {
   type Commission,
   type DeliveryTerms,
   findTermIssues,
+  getInitialCommissions,
   type OfferTerms,
   type Packaging,
   type Side,
@@ -65,7 +66,7 @@ export function createDefaultTerms(lot: Lot, now: number): OfferTerms {
     packaging: isBaled ? 'bales' : 'loose',
     baleKg: isBaled ? STANDARD_BALE_KG : null,
     paymentDays: DEFAULT_PAYMENT_DAYS,
-    commissions: { buyer: null, seller: lot.sellerCommission },
+    commissions: getInitialCommissions(lot),
   };
 }
 

@@ -5,7 +5,12 @@ import { assertNoIssues } from '@ruisetu/domain/errors';
 import type { Lot } from '@ruisetu/domain/lot';
 import { maskContacts, maskFreeTextName } from '@ruisetu/domain/masking/maskContacts';
 import type { OfferDraft } from '@ruisetu/domain/moves';
-import { findTermIssues, type OfferTerms, type Side } from '@ruisetu/domain/offer';
+import {
+  findTermIssues,
+  getInitialCommissions,
+  type OfferTerms,
+  type Side,
+} from '@ruisetu/domain/offer';
 import type { Profile } from '@ruisetu/domain/profile';
 import { createTerms, type OfferInput } from '@ruisetu/domain/schemas/offer';
 import type { Transaction } from 'firebase-admin/firestore';
@@ -40,7 +45,7 @@ export async function prepareOffer(
   const note = maskContacts(typedNote, sender);
 
   writeBrokerClient(transaction, caller.id, negotiationId, brokerage);
-  const commissions = standingTerms?.commissions ?? { buyer: null, seller: lot.sellerCommission };
+  const commissions = standingTerms?.commissions ?? getInitialCommissions(lot);
   return {
     id: randomUUID(),
     terms: createTerms({ ...offer, destination }, side, commissions),

@@ -26,7 +26,8 @@ export function AlertsScreen(): ReactElement {
   const userId = useProfile().id;
   const task = useTask();
   const openNotification = useOpenNotification();
-  const query = useSavedQuery('notifications', queryNotifications(userId));
+  // MainTabs saves this list.
+  const query = useSavedQuery('notifications', queryNotifications(userId), false);
   const unreadIds = useLiveQuery(queryUnreadNotifications(userId)).items?.map(({ id }) => id) ?? [];
 
   return (
